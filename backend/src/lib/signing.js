@@ -1,0 +1,24 @@
+import { createHmac, createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+
+let key;
+
+export function setSigningKey(hex) {
+  key = createSecretKey(Buffer.from(hex, 'hex'));
+}
+
+/** A keyed hash, for storing what must be recognised again but never read back. */
+export const digest = text => createHmac('sha256', key).update(text).digest('base64url');
+
+/** `audience` keeps a token made for one purpose from serving another. */
+export const signToken = (claims, audience, seconds) =>
+  jwt.sign(claims, key, { audience, expiresIn: seconds });
+
+export function readToken(token, audience) {
+  try {
+    const claims = jwt.verify(token, key, { algorithms: ['HS256'] });
+    return claims.aud === audience ? claims : null;
+  } catch {
+    return null;
+  }
+}

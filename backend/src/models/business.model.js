@@ -1,0 +1,52 @@
+import { defineModel, IS_DATE, Mixed, ObjectId, onlyWhere } from './define.js';
+
+export const Business = defineModel(
+  'Business',
+  'businesses',
+  {
+    ownerId: ObjectId,
+    type: { type: String },
+    name: String,
+    contactName: String,
+    phone: String,
+    taxId: String,
+    address: String,
+    pincode: String,
+    lat: Number,
+    lng: Number,
+    deliveryRadiusKm: Number,
+    documents: [String],
+    regStatus: String,
+    rejectionReason: String,
+    reviewedBy: ObjectId,
+    // Set while the application, or a revision, is in the admins' queue.
+    waitingSince: Date,
+    pendingRevision: Mixed,
+    rejectedRevision: Mixed,
+    // The application as it was last rejected, to show what has changed since.
+    rejectedValues: Mixed,
+    rejections: [{ _id: false, reason: String, at: Date }],
+    suspended: { type: Boolean, default: false },
+    deleted: { type: Boolean, default: false },
+    // A wholesaler's order numbers are `orderPrefix-orderCount`.
+    orderPrefix: Number,
+    orderCount: Number,
+    marketRevision: Number,
+    searchWords: [String],
+    lock: Number,
+    version: { type: Number, default: 1 },
+    createdAt: { type: Date, default: Date.now },
+    updatedAt: { type: Date, default: Date.now },
+  },
+  [
+    [{ ownerId: 1 }, { unique: true }],
+    [{ waitingSince: 1, _id: 1 }, onlyWhere({ waitingSince: IS_DATE })],
+    [{ createdAt: -1, _id: -1 }],
+    [{ type: 1, createdAt: -1, _id: -1 }],
+    [{ regStatus: 1, createdAt: -1, _id: -1 }],
+    [{ marketRevision: 1 }, { sparse: true }],
+    [{ taxId: 1 }],
+    [{ phone: 1 }],
+    [{ searchWords: 1 }],
+  ],
+);
