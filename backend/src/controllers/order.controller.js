@@ -1,0 +1,51 @@
+import { adminDecision } from '#domain/schemas/fields.js';
+import { checked } from '../middlewares/validation.middleware.js';
+import { orderCounts, orderPage } from '../repositories/order.repository.js';
+import { linesWithOffers } from '../services/order-lines.service.js';
+import { actOnOrder, findOrder, placeOrder } from '../services/order.service.js';
+import { present, presentPage } from './present.js';
+
+const SUMMARY = [
+  ...['number', 'salonId', 'wholesalerId', 'lineCount', 'totalPaise', 'mrpTotalPaise', 'status'],
+  ...['editRequest', 'problemAt', 'version', 'createdAt', 'updatedAt'],
+];
+const WHOLE = [
+  ...SUMMARY,
+  ...['salon', 'wholesaler', 'lines', 'note', 'reason', 'editedAt', 'problems', 'history'],
+];
+
+export const presentOrder = (order, fields = WHOLE) => ({
+  ...present(order, fields),
+  salonName: order.salon.name,
+  wholesalerName: order.wholesaler.name,
+});
+
+/** A wholesaler who has yet to decide sees each line's `stock`. */
+async function presentTo(actor, order) {
+  if (actor.role !== 'wholesaler' || order.status !== 'placed') return presentOrder(order);
+  const lines = await linesWithOffers(order);
+  return presentOrder({
+    ...order,
+    lines: lines.map(({ offer, ...line }) => ({ ...line, stock: offer.stock })),
+  });
+}
+
+export const list = async ({ actor, query }) =>
+  presentPage(await orderPage(actor, query), order =>
+    presentOrder(order, query.view === 'summary' ? SUMMARY : WHOLE),
+  );
+
+export const counts = ({ actor }) => orderCounts(actor);
+
+export const show = async ({ actor, params }) =>
+  presentTo(actor, await findOrder(actor, params.id));
+
+export const place = async ({ actor, body, headers }) =>
+  presentOrder(await placeOrder(actor, body, headers['idempotency-key']));
+
+export const act =
+  action =>
+  async ({ actor, params, body }) => {
+    if (action === 'cancel' && actor.role === 'admin') checked(adminDecision, body);
+    return presentTo(actor, await actOnOrder(actor, params.id, action, body));
+  };

@@ -1,0 +1,43 @@
+import { browsePage } from '../repositories/browse.repository.js';
+import {
+  browseSummary,
+  offersSeenBy,
+  productOffersPage,
+  shelfPage,
+  wholesalerPage,
+} from '../services/shopping.service.js';
+import { listingSummary } from './offer.controller.js';
+import { present, presentPage } from './present.js';
+
+const FOR_SALONS = [
+  ...['productId', 'wholesalerId', 'wholesalerName', 'distanceKm'],
+  ...['unitPricePaise', 'discountPct', 'stock', 'minQty'],
+];
+
+/** An offer with its product, as a cart holds it. */
+export const presentShopOffer = offer => ({
+  ...present(offer, FOR_SALONS),
+  ...listingSummary(offer.listing),
+});
+
+export const browse = ({ actor, query }) => browsePage(actor.business, query);
+
+export const summary = ({ actor }) => browseSummary(actor.business);
+
+export const wholesalers = ({ actor, query }) => wholesalerPage(actor.business, query);
+
+export const productOffers = async ({ actor, params, query }) =>
+  presentPage(await productOffersPage(actor.business, params.id, query), offer =>
+    present(offer, [...FOR_SALONS, 'cheapest', 'nearest']),
+  );
+
+export const shelf = async ({ actor, params, query }) =>
+  presentPage(
+    await shelfPage(actor.business, { ...query, wholesalerId: params.id }),
+    presentShopOffer,
+  );
+
+export async function currentOffers({ actor, query }) {
+  const items = await offersSeenBy(actor.business, { _id: { $in: query.ids } });
+  return presentPage({ items, nextCursor: null }, presentShopOffer);
+}

@@ -1,0 +1,119 @@
+import { isTrading } from '#domain/businesses.js';
+import { deliversTo } from '#domain/distance.js';
+import { searchMatcher, searchText, sortName } from '#domain/search.js';
+import { batched } from '../lib/batched.js';
+import { Business } from '../models/business.model.js';
+import { Category } from '../models/category.model.js';
+import { Listing } from '../models/listing.model.js';
+import { nextInSequence, readMeta } from '../models/meta.model.js';
+
+// This process's copy of the listings and wholesalers. They change only by an admin's decision or
+// a setting, so one revision number covers both, and every reader checks it first.
+let loadedRevision = 0;
+const slots = new Map();
+const listings = [];
+const wholesalers = new Map();
+let byName = [];
+
+/**
+ * Stamp a changed listing or wholesaler with this, inside its transaction. Transactions that take
+ * a number conflict with each other, so numbers commit in order and no reader skips one.
+ */
+export const nextMarketRevision = () => nextInSequence('marketRevision');
+
+/** A product's fixed place in this process's arrays, given even before its listing has loaded. */
+export function slotOf(productId) {
+  if (!slots.has(productId)) slots.set(productId, listings.push(undefined) - 1);
+  return slots.get(productId);
+}
+
+export const slotCount = () => listings.length;
+
+export const listingAt = slot => listings[slot];
+
+export const listingOf = productId => listings[slots.get(String(productId))];
+
+function rememberListing({ _id, ...listing }) {
+  const id = String(_id);
+  const slot = slotOf(id);
+  listings[slot] = {
+    id,
+    slot,
+    brandId: String(listing.brandId),
+    brandName: listing.brandName,
+    categoryId: String(listing.categoryId),
+    name: listing.name,
+    unit: listing.unit,
+    sku: listing.sku,
+    mrpPaise: listing.mrpPaise,
+    images: listing.images,
+    visible: listing.visible,
+    hiddenBecause: listing.hiddenBecause,
+    run: listing.run,
+    previousMrpPaise: listing.previousMrpPaise,
+    mrpChangedAt: listing.mrpChangedAt,
+    sortKey: `${sortName(listing.name, listing.unit)}\t${id}`,
+    searchText: searchText(listing.name, listing.brandName, listing.unit, listing.sku),
+  };
+}
+
+function rememberWholesaler(business) {
+  const { _id, name, lat, lng, deliveryRadiusKm } = business;
+  const id = String(_id);
+  if (isTrading(business)) wholesalers.set(id, { _id, id, name, lat, lng, deliveryRadiusKm });
+  else wholesalers.delete(id);
+}
+
+/** Brings the copy up to date with every commit made before this call. */
+export const refreshMarket = batched(async () => {
+  const revision = await readMeta('marketRevision');
+  if (revision === loadedRevision) return;
+  const changed = { marketRevision: { $gt: loadedRevision } };
+  const [changedListings, changedWholesalers] = await Promise.all([
+    Listing.find(changed, '-description').lean(),
+    Business.find(changed, 'name lat lng deliveryRadiusKm regStatus suspended deleted').lean(),
+  ]);
+  changedWholesalers.forEach(rememberWholesaler);
+  changedListings.forEach(rememberListing);
+  if (changedListings.length > 0) {
+    // Starting from the old order leaves the sort little to do.
+    const known = new Set(byName.map(listing => listing.slot));
+    byName = [
+      ...byName.map(listing => listings[listing.slot]),
+      ...listings.filter(listing => listing && !known.has(listing.slot)),
+    ].sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
+  }
+  loadedRevision = revision;
+});
+
+/** Every listing, hidden ones too, in name order. */
+export const listingsByName = () => byName;
+
+export const wholesalersReaching = salon =>
+  [...wholesalers.values()].filter(wholesaler => deliversTo(wholesaler, salon));
+
+export async function categoryWithChildren(categoryId) {
+  const children = await Category.find({ parentId: categoryId }, '_id').lean();
+  return [categoryId, ...children.map(child => String(child._id))];
+}
+
+/** A test for listings, from the filters that every product list shares. */
+export async function listingFilter({ q, brandId, categoryId }) {
+  const matchesSearch = searchMatcher(q);
+  const categoryIds = categoryId && (await categoryWithChildren(categoryId));
+  return listing =>
+    (!brandId || listing.brandId === brandId) &&
+    (!categoryIds || categoryIds.includes(listing.categoryId)) &&
+    matchesSearch(listing.searchText);
+}
+
+/** The brands of these listings, each with its `productCount`. */
+export function brandsAmong(someListings) {
+  const brands = new Map();
+  for (const { brandId, brandName } of someListings) {
+    if (!brands.has(brandId))
+      brands.set(brandId, { id: brandId, name: brandName, productCount: 0 });
+    brands.get(brandId).productCount++;
+  }
+  return [...brands.values()];
+}

@@ -1,0 +1,47 @@
+import { ORDER_TABS } from '#domain/orders.js';
+import { IS_DATE } from '../models/define.js';
+import { Order } from '../models/order.model.js';
+import { findPage, searchFilter } from './paging.js';
+
+const SUMMARY =
+  'number salonId wholesalerId salon.name wholesaler.name lineCount totalPaise mrpTotalPaise ' +
+  'status editRequest problemAt attentionAt version createdAt updatedAt';
+
+/** The filter for the orders that this actor may see. */
+export const ordersOf = ({ role, business }) =>
+  role === 'admin' ? {} : { [`${role}Id`]: business._id };
+
+const needingAttention = () => ({ attentionAt: { ...IS_DATE, $lte: new Date() } });
+
+function selection({ attention, problem }) {
+  if (attention) return { filter: needingAttention(), sort: { attentionAt: 1 } };
+  if (problem) return { filter: { problemAt: IS_DATE }, sort: { problemAt: -1 } };
+  return { sort: { createdAt: -1 } };
+}
+
+export function orderPage(actor, query) {
+  const { status, q, salonId, wholesalerId, view, cursor, limit } = query;
+  const { filter, sort } = selection(query);
+  return findPage(
+    Order,
+    {
+      salonId,
+      wholesalerId,
+      status: status && { $in: status },
+      ...filter,
+      ...searchFilter(q),
+      ...ordersOf(actor),
+    },
+    { sort, select: view === 'summary' ? SUMMARY : '-searchWords', cursor, limit },
+  );
+}
+
+/** A party's orders by tab. For an admin, those that need attention. */
+export async function orderCounts(actor) {
+  if (actor.role === 'admin') return { attention: await Order.countDocuments(needingAttention()) };
+  const counts = Object.entries(ORDER_TABS).map(async ([tab, statuses]) => [
+    tab,
+    await Order.countDocuments({ ...ordersOf(actor), status: { $in: statuses } }),
+  ]);
+  return Object.fromEntries(await Promise.all(counts));
+}

@@ -1,0 +1,48 @@
+import { skuKey } from '#domain/products.js';
+import { searchWords, sortName } from '#domain/search.js';
+import { IS_DATE } from '../models/define.js';
+import { Listing } from '../models/listing.model.js';
+import { Offer } from '../models/offer.model.js';
+import { Product } from '../models/product.model.js';
+import { categoryWithChildren } from './market.repository.js';
+import { findPage, searchFilter } from './paging.js';
+
+const liveAndWaiting = (product, field) =>
+  [product[field], product.pendingRevision?.[field]].filter(Boolean);
+
+/** The fields that exist only so that a product can be found, ordered and kept unique. */
+export const productIndexFields = product => ({
+  skuKeys: [...new Set(liveAndWaiting(product, 'sku').map(skuKey))],
+  categoryIds: [...new Set(liveAndWaiting(product, 'categoryId').map(String))],
+  sortName: sortName(product.name, product.unit),
+  searchWords: searchWords(product.name, product.brandName, product.unit, product.sku),
+});
+
+/** An approved product with a waiting revision is both approved and pending. */
+export const statusFilter = status =>
+  status === 'pending' ? { waitingSince: IS_DATE } : { status };
+
+export async function productPage({ q, status, brandId, categoryId, ...paging }) {
+  const categoryIds = categoryId && { $in: await categoryWithChildren(categoryId) };
+  const filter = { brandId, categoryIds, ...statusFilter(status), ...searchFilter(q) };
+  const sort = status === 'pending' ? { waitingSince: 1 } : { sortName: 1 };
+  return findPage(Product, filter, { sort, ...paging });
+}
+
+/** Adds to each product the number of wholesalers who have it on offer. */
+export async function withOfferCounts(products) {
+  const ids = products.filter(({ status }) => status === 'approved').map(({ _id }) => _id);
+  const listings = ids.length ? await Listing.find({ _id: { $in: ids } }, 'run').lean() : [];
+  const counts = listings.length
+    ? await Offer.aggregate([
+        {
+          $match: { $or: listings.map(({ _id, run }) => ({ productId: _id, active: true, run })) },
+        },
+        { $group: { _id: '$productId', count: { $sum: 1 } } },
+      ])
+    : [];
+  return products.map(product => ({
+    ...product,
+    offerCount: counts.find(({ _id }) => _id.equals(product._id))?.count ?? 0,
+  }));
+}

@@ -1,0 +1,70 @@
+import { randomBytes } from 'node:crypto';
+import { PDF_KEY_PREFIX } from '#domain/files.js';
+import { found, invalid, Refusal } from '../lib/errors.js';
+import { prepareUpload } from '../lib/file-contents.js';
+import { removeBytes, storeBytes } from '../lib/file-store.js';
+import { DAY_MS, fromNow } from '../lib/time.js';
+import { inTransaction } from '../lib/transaction.js';
+import { Upload } from '../models/upload.model.js';
+import { User } from '../models/user.model.js';
+
+const STORAGE_MB = { document: 100, image: 2000 };
+
+async function requireRoom(ownerId, purpose, bytes) {
+  const [{ used = 0 } = {}] = await Upload.aggregate([
+    { $match: { ownerId, purpose } },
+    { $group: { _id: null, used: { $sum: '$bytes' } } },
+  ]);
+  if (used + bytes > STORAGE_MB[purpose] * 1024 * 1024) {
+    throw new Refusal(
+      'too_large',
+      `This account has used its ${STORAGE_MB[purpose]} MB for ${purpose}s. ` +
+        'Files that were never attached are cleared after a day.',
+    );
+  }
+}
+
+export async function uploadFile(actor, purpose, given) {
+  const { contentType, full, thumb } = await prepareUpload(given, purpose);
+  const key = (thumb ? '' : PDF_KEY_PREFIX) + randomBytes(20).toString('hex');
+  const bytes = full.length + (thumb?.length ?? 0);
+  // The record comes first, so that bytes left by a crash are found and swept.
+  await inTransaction(async () => {
+    // Written, so that parallel uploads cannot pass the limit together, nor slip past a deletion.
+    const owner = { _id: actor.id, deleted: { $ne: true } };
+    found(await User.findOneAndUpdate(owner, { $inc: { lock: 1 } }).lean(), 'account');
+    await requireRoom(actor.id, purpose, bytes);
+    await Upload.create({ _id: key, ownerId: actor.id, purpose, contentType, bytes });
+  });
+  await Promise.all([storeBytes(key, 'full', full), thumb && storeBytes(key, 'thumb', thumb)]);
+  return key;
+}
+
+/** Marks the actor's own uploads as in use, or refuses them as the value of `field`. */
+export async function attachFiles(actor, keys, purpose, field) {
+  if (!keys?.length) return;
+  const theirs = { _id: { $in: keys }, ownerId: actor.id, purpose };
+  const { matchedCount } = await Upload.updateMany(theirs, { attached: true });
+  if (matchedCount !== keys.length) {
+    throw invalid({ [field]: `One of the ${purpose}s is no longer stored. Upload it again.` });
+  }
+}
+
+/** `signedInActor` is called only for a document, since anyone may see a product's images. */
+export async function readableUpload(key, signedInActor) {
+  const upload = await Upload.findById(key).lean();
+  if (upload?.purpose === 'image') return upload;
+  const actor = await signedInActor();
+  return found((actor.role === 'admin' || upload?.ownerId.equals(actor.id)) && upload, 'file');
+}
+
+export async function sweepUnattachedUploads() {
+  const stale = { attached: false, createdAt: { $lt: fromNow(-DAY_MS) } };
+  for (const key of await Upload.distinct('_id', stale)) {
+    // Disowned first, so that it cannot be attached while its bytes are going.
+    const { matchedCount } = await Upload.updateOne({ _id: key, ...stale }, { purpose: 'swept' });
+    if (!matchedCount) continue;
+    await removeBytes(key);
+    await Upload.deleteOne({ _id: key });
+  }
+}

@@ -1,0 +1,84 @@
+import { shownDistanceKm } from '#domain/distance.js';
+import { unitPricePaise } from '#domain/money.js';
+import { isOfferActive } from '#domain/offers.js';
+import { byId } from '../lib/database.js';
+import { found } from '../lib/errors.js';
+import { Offer } from '../models/offer.model.js';
+import { browsePage, onSaleFor } from '../repositories/browse.repository.js';
+import {
+  listingOf,
+  refreshMarket,
+  wholesalersReaching,
+} from '../repositories/market.repository.js';
+import { mapPage, pageInMemory } from '../repositories/paging.js';
+
+/** The offers matching `filter` that this salon may see: active, and from a wholesaler in range. */
+export async function offersSeenBy(salon, filter) {
+  await refreshMarket();
+  const inRange = byId(wholesalersReaching(salon));
+  const wholesalerId = { $in: [...inRange.values()].map(({ _id }) => _id) };
+  const offers = await Offer.find({ wholesalerId, active: true, ...filter }).lean();
+  return offers.flatMap(offer => {
+    const wholesaler = inRange.get(String(offer.wholesalerId));
+    const listing = listingOf(offer.productId);
+    if (!wholesaler || !listing || !isOfferActive(offer, listing)) return [];
+    return {
+      ...offer,
+      listing,
+      wholesalerName: wholesaler.name,
+      distanceKm: shownDistanceKm(wholesaler, salon),
+      unitPricePaise: unitPricePaise(listing.mrpPaise, offer.discountPct),
+    };
+  });
+}
+
+/** Cheapest first, with the sold-out ones last. */
+export async function productOffersPage(salon, productId, paging) {
+  const offers = await offersSeenBy(salon, { productId });
+  found(listingOf(productId)?.visible, 'product');
+  const inStock = offers.filter(offer => offer.stock > 0);
+  const lowest = field => Math.min(...inStock.map(offer => offer[field]));
+  const [cheapest, nearest] = [lowest('unitPricePaise'), lowest('distanceKm')];
+  const page = pageInMemory(
+    offers,
+    offer => [offer.stock > 0 ? 0 : 1, offer.unitPricePaise, offer.distanceKm, String(offer._id)],
+    paging,
+  );
+  return mapPage(page, offer => ({
+    ...offer,
+    cheapest: offer.stock > 0 && offer.unitPricePaise === cheapest,
+    nearest: offer.stock > 0 && offer.distanceKm === nearest,
+  }));
+}
+
+/** One wholesaler's offers, in Browse's order. */
+export async function shelfPage(salon, query) {
+  const page = await browsePage(salon, query);
+  const filter = {
+    wholesalerId: query.wholesalerId,
+    productId: { $in: page.items.map(({ id }) => id) },
+  };
+  const offers = byId(await offersSeenBy(salon, filter), 'productId');
+  return { ...page, items: page.items.flatMap(({ id }) => offers.get(id) ?? []) };
+}
+
+/** Who delivers to this salon, nearest first. */
+export async function wholesalerPage(salon, paging) {
+  await refreshMarket();
+  const wholesalers = wholesalersReaching(salon).map(wholesaler => ({
+    id: wholesaler.id,
+    name: wholesaler.name,
+    distanceKm: shownDistanceKm(wholesaler, salon),
+  }));
+  return pageInMemory(wholesalers, ({ distanceKm, id }) => [distanceKm, id], paging);
+}
+
+/** What Browse needs before any product: whether anyone delivers here, and in which categories. */
+export async function browseSummary(salon) {
+  const { wholesalers, listings } = await onSaleFor(salon);
+  return {
+    wholesalerCount: wholesalers.length,
+    productCount: listings.length,
+    categoryIds: [...new Set(listings.map(listing => listing.categoryId))],
+  };
+}
