@@ -4,9 +4,10 @@ import express from 'express';
 import expressStaticGzip from 'express-static-gzip';
 import helmet from 'helmet';
 import { settings } from './config/settings.js';
+import { describeApi } from './lib/openapi.js';
 import { ANYONE, guard } from './middlewares/access.middleware.js';
 import { answerError, unknownAddress } from './middlewares/errors.middleware.js';
-import { signInLimit, userLimit } from './middlewares/limits.middleware.js';
+import { addressLimit, signInLimit, userLimit } from './middlewares/limits.middleware.js';
 import { logRequest } from './middlewares/request-log.middleware.js';
 import { upload } from './middlewares/upload.middleware.js';
 import { validatedInput } from './middlewares/validation.middleware.js';
@@ -43,17 +44,20 @@ const answer = route => async (req, res) => {
 function mountApi(app) {
   const limitUser = userLimit();
   const limitSignIns = signInLimit();
+  const limitAddress = addressLimit();
   const readJson = express.json({ limit: '256kb' });
   app.use('/auth', cookieParser());
   for (const route of routes) {
     // A body is read only once its sender has been let in.
     const steps = [
       route.who !== ANYONE && [guard(route), limitUser],
-      route.signIn && limitSignIns,
+      route.signIn ? limitSignIns : route.who === ANYONE && route.method !== 'GET' && limitAddress,
       route.upload ? upload : route.method !== 'GET' && readJson,
     ];
     app[route.method.toLowerCase()](route.path, steps.flat().filter(Boolean), answer(route));
   }
+  let description;
+  app.get('/openapi.json', (req, res) => res.json((description ??= describeApi(routes, ANYONE))));
 }
 
 function mountWebApp(app, root) {

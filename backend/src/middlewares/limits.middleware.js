@@ -19,6 +19,9 @@ const perMinute = (limit, options) =>
 export const userLimit = () =>
   perMinute(settings.requestsPerMinute, { keyGenerator: req => String(req.actor.id) });
 
+/** For writes that come without a session token, such as a refresh. */
+export const addressLimit = () => perMinute(settings.requestsPerMinute);
+
 /** Counted in the database, so that all processes share it. */
 export const signInLimit = () =>
   perMinute(settings.signInsPerMinute, {
