@@ -12,12 +12,14 @@ const { mongo } = mongoose;
 
 // The server's codes for shutting down, stepping down and not being the primary.
 const FAILOVER_CODES = [91, 189, 10107, 11600, 11602, 13435, 13436];
+const WIRE_VERSION_OF_MONGODB_8 = 25;
 
 export const isOutage = error =>
   error instanceof mongo.MongoNetworkError ||
   error instanceof mongo.MongoServerSelectionError ||
   error instanceof mongo.MongoWriteConcernError ||
   FAILOVER_CODES.includes(error?.code) ||
+  error?.code === 'unavailable' ||
   (error?.cause !== undefined && isOutage(error.cause));
 
 export const isDuplicateKey = error =>
@@ -30,20 +32,30 @@ export const toId = id => new mongoose.Types.ObjectId(id);
 export const byId = (records, field = '_id') =>
   new Map(records.map(record => [String(record[field]), record]));
 
+async function open(uri) {
+  await mongoose.connect(uri, {
+    appName: 'salonsetu',
+    serverSelectionTimeoutMS: 2000,
+    // A database that misses a heartbeat by this long is frozen, and its queries are cut off.
+    heartbeatFrequencyMS: 2000,
+    connectTimeoutMS: 5000,
+    readPreference: 'primary',
+    writeConcern: { w: 'majority' },
+  });
+  // Unlike `hello`, this needs the password.
+  await mongoose.connection.db.listCollections({}, { nameOnly: true }).toArray();
+  return mongoose.connection.db.command({ hello: 1 });
+}
+
 export async function connectDatabase(uri) {
-  try {
-    await mongoose.connect(uri, {
-      appName: 'salonsetu',
-      serverSelectionTimeoutMS: 2000,
-      heartbeatFrequencyMS: 2000,
-      writeConcern: { w: 'majority' },
-    });
-  } catch (error) {
-    throw new StartupError(`The database (MONGODB_URI) cannot be reached: ${error.message}`);
-  }
-  const { setName, msg } = await mongoose.connection.db.command({ hello: 1 });
+  const { setName, msg, maxWireVersion } = await open(uri).catch(error => {
+    throw new StartupError(`The database (MONGODB_URI) cannot be used: ${error.message}`);
+  });
   if (!setName && msg !== 'isdbgrid') {
     throw new StartupError('MONGODB_URI must name a replica set, which transactions need.');
+  }
+  if (maxWireVersion < WIRE_VERSION_OF_MONGODB_8) {
+    throw new StartupError('MONGODB_URI must name MongoDB 8.0 or later.');
   }
 }
 

@@ -4,6 +4,13 @@ import { isOutage } from './database.js';
 import { unavailable } from './errors.js';
 import { log } from './log.js';
 
+// The driver would retry a conflict or an outage for two minutes. A phone needs its answer sooner.
+const CONFLICT_PATIENCE_MS = 10_000;
+const OPTIONS = {
+  readConcern: { level: 'snapshot' },
+  writeConcern: { w: 'majority', wtimeoutMS: 5000 },
+};
+
 const current = new AsyncLocalStorage();
 const lastInLine = new Map();
 
@@ -18,41 +25,61 @@ export function afterCommit(effect) {
   current.getStore().effects.add(effect);
 }
 
+async function insertAll(inserts, session) {
+  try {
+    await mongoose.connection.getClient().bulkWrite(inserts, { session });
+  } catch (error) {
+    // The wrapper hides the label by which the driver knows to rerun a write conflict.
+    throw error.cause ?? error;
+  }
+}
+
 async function attempt(work, session) {
   const pending = { inserts: [], effects: new Set() };
+  let result;
   try {
-    const result = await current.run(pending, work);
-    if (pending.inserts.length > 0) {
-      await mongoose.connection.getClient().bulkWrite(pending.inserts, { session });
-    }
-    return { result, effects: pending.effects };
+    result = await current.run(pending, work);
+    if (pending.inserts.length > 0) await insertAll(pending.inserts, session);
   } catch (error) {
-    // The driver would retry an outage for two minutes. A phone needs its answer sooner.
     throw isOutage(error) ? unavailable() : error;
   }
+  try {
+    await session.commitTransaction();
+  } catch (error) {
+    // Returned, because the driver would answer a throw by trying to abort.
+    if (isOutage(error)) return null;
+    throw error;
+  }
+  return { result, effects: pending.effects };
 }
 
 /** Commits all of `work` or none. It reruns after a write conflict, so it must only use the database. */
 export async function inTransaction(work) {
-  const { result, effects } = await mongoose.connection.transaction(
-    session => attempt(work, session),
-    { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majority' } },
-  );
-  for (const effect of effects) {
+  let attempts = 0;
+  let giveUpAt = Infinity;
+  const committed = await mongoose.connection.transaction(async session => {
+    if (++attempts === 2) giveUpAt = Date.now() + CONFLICT_PATIENCE_MS;
+    return Date.now() < giveUpAt ? attempt(work, session) : null;
+  }, OPTIONS);
+  if (!committed) throw unavailable();
+  for (const effect of committed.effects) {
     Promise.resolve()
       .then(effect)
       .catch(error => log.error({ error }, 'A follow-up to a commit failed'));
   }
-  return result;
+  return committed.result;
 }
 
 /** Transactions on one business's records would mostly conflict, so in a process they take turns. */
 export function inTransactionFor(businessId, work) {
   const key = String(businessId);
-  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(() => inTransaction(work));
+  // An outage is passed down the line, or each in turn would wait to find it for itself.
+  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(outage =>
+    outage ? Promise.reject(unavailable()) : inTransaction(work),
+  );
   const finished = turn
-    .catch(() => {})
-    .then(() => lastInLine.get(key) === finished && lastInLine.delete(key));
+    .then(() => false, isOutage)
+    .finally(() => lastInLine.get(key) === finished && lastInLine.delete(key));
   lastInLine.set(key, finished);
   return turn;
 }
