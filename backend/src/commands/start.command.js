@@ -1,7 +1,6 @@
 import { settings } from '../config/settings.js';
 import { startServer } from '../server.js';
-
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+import { STOP_SIGNALS } from './maintenance.js';
 
 export async function start(appOptions) {
   const starting = startServer(appOptions);

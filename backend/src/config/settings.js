@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 import { z } from 'zod';
 import { email } from '#domain/schemas/account.js';
 import { StartupError } from '../lib/errors.js';
@@ -68,7 +69,9 @@ function refuseUnsafe(given, isLocalTrial) {
 }
 
 export function readSettings(environment) {
-  const filled = Object.entries(environment).filter(([, value]) => value?.trim());
+  const filled = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
   const { data: given, error } = variables.safeParse(Object.fromEntries(filled));
   if (error) throw new StartupError(`${error.issues[0].path[0]} ${error.issues[0].message}.`);
 
@@ -96,7 +99,15 @@ export function readSettings(environment) {
 /** Empty until `loadSettings` has run, so read it inside functions. */
 export const settings = {};
 
+function readEnvFile() {
+  try {
+    // TextDecoder drops the byte order mark, which would become part of the first name.
+    return existsSync('.env') ? parseEnv(new TextDecoder().decode(readFileSync('.env'))) : {};
+  } catch (error) {
+    throw new StartupError(`The .env file cannot be read (${error.code}).`);
+  }
+}
+
 export function loadSettings() {
-  if (existsSync('.env')) process.loadEnvFile('.env');
-  Object.assign(settings, readSettings(process.env));
+  Object.assign(settings, readSettings({ ...readEnvFile(), ...process.env }));
 }

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { chmod, mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
@@ -10,10 +9,13 @@ const STALE_LOCK_MS = 3000;
 
 export const dataPaths = dataDir => ({
   db: path.join(dataDir, 'db'),
+  mongodLock: path.join(dataDir, 'db', 'mongod.lock'),
   access: path.join(dataDir, 'database.json'),
   keyFile: path.join(dataDir, 'replica.key'),
   log: path.join(dataDir, 'mongod.log'),
 });
+
+const unusable = error => new StartupError(`DATA_DIR cannot be used: ${error.message}`);
 
 async function writePrivately(file, text) {
   await writeFile(`${file}.new`, text, { mode: 0o600, flush: true });
@@ -27,7 +29,7 @@ export async function claimDataFolder(dataDir) {
     await mkdir(paths.db, { recursive: true, mode: 0o700 });
     await chmod(dataDir, 0o700);
   } catch (error) {
-    throw new StartupError(`DATA_DIR cannot be used: ${error.message}`);
+    throw unusable(error);
   }
   const release = await lockfile
     .lock(dataDir, {
@@ -37,19 +39,24 @@ export async function claimDataFolder(dataDir) {
       retries: { retries: 18, factor: 1, minTimeout: 250 },
       onCompromised: error => log.error({ error }, 'The lock on DATA_DIR was lost'),
     })
-    .catch(() => {
+    .catch(error => {
+      if (error.code !== 'ELOCKED') throw unusable(error);
       throw new StartupError(`Another SalonSetu server is already using DATA_DIR (${dataDir}).`);
     });
-  if (!existsSync(paths.keyFile)) {
-    await writePrivately(paths.keyFile, randomBytes(96).toString('base64'));
-  }
+  // Written anew each time, since mongod refuses a key that copying has left readable to others.
+  await writePrivately(paths.keyFile, randomBytes(96).toString('base64'));
   return release;
 }
 
 /** The local database's `{ port, password }`, or null before its first start. */
 export async function readAccess(dataDir) {
-  const file = dataPaths(dataDir).access;
-  return existsSync(file) ? JSON.parse(await readFile(file, 'utf8')) : null;
+  try {
+    return JSON.parse(await readFile(dataPaths(dataDir).access, 'utf8'));
+  } catch (error) {
+    if (error.code === 'ENOENT') return null;
+    // The parser's own message would quote the password.
+    throw unusable(error.code ? error : new Error('its database.json is damaged.'));
+  }
 }
 
 export const saveAccess = (dataDir, access) =>

@@ -1,7 +1,5 @@
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
-import { statSync } from 'node:fs';
+import { realpath } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
 import mongoose from 'mongoose';
@@ -9,19 +7,21 @@ import { claimDataFolder, dataPaths, readAccess, saveAccess } from './data-folde
 import { StartupError } from './errors.js';
 import { log } from './log.js';
 import { findMongod } from './mongod-binary.js';
+import { REPLICA_SET, runMongod, stopOrphan } from './mongod-process.js';
 
 const NAME = 'salonsetu';
 const AUTHENTICATION_FAILED = 18;
 const NOT_YET_INITIALIZED = 94;
 const ALREADY_INITIALIZED = 23;
+const ORPHAN_PATIENCE_MS = 60_000;
 
 export const localUri = ({ port, password }) =>
   `mongodb://${password ? `${NAME}:${password}@` : ''}127.0.0.1:${port}/${NAME}` +
   '?directConnection=true&authSource=admin';
 
-async function asAdmin(access, work) {
+async function asAdmin(access, work, serverSelectionTimeoutMS = 5000) {
   const client = new mongoose.mongo.MongoClient(localUri(access), {
-    serverSelectionTimeoutMS: 250,
+    serverSelectionTimeoutMS,
   });
   try {
     return await work(client.db('admin'));
@@ -31,39 +31,26 @@ async function asAdmin(access, work) {
 }
 
 const answers = ({ port }) =>
-  asAdmin({ port }, admin => admin.command({ hello: 1 })).catch(() => null);
+  asAdmin({ port }, admin => admin.command({ hello: 1 }), 100).catch(() => null);
 
-/** A server that was killed leaves its mongod running, still holding the folder. */
-async function stopOrphan(access, paths) {
-  const orphan = await asAdmin(access, async admin => {
-    const { parsed } = await admin.command({ getCmdLineOpts: 1 });
-    return parsed.storage.dbPath === paths.db ? admin.command({ serverStatus: 1 }) : null;
-  }).catch(() => null);
-  if (!orphan) return;
-  process.kill(Number(orphan.pid));
-  // A clean shutdown empties the lock file last.
-  for (let tries = 0; tries < 600 && statSync(`${paths.db}/mongod.lock`).size > 0; tries++) {
-    await sleep(100);
+/** The address of the database in `dataDir` if a server has it running, else null. */
+export async function runningDatabaseUri(dataDir, access) {
+  const options = admin => admin.command({ getCmdLineOpts: 1 });
+  const running = await asAdmin(access, options, 2000).catch(() => null);
+  // A copy of the folder has the original's port and password.
+  const isThisFolder = running?.parsed.storage.dbPath === dataPaths(await realpath(dataDir)).db;
+  return isThisFolder ? localUri(access) : null;
+}
+
+async function becomePrimary(mongod, access) {
+  async function waitFor(condition) {
+    while (mongod.isRunning()) {
+      const result = await condition();
+      if (result) return result;
+      await sleep(50);
+    }
+    throw new Error('it stopped');
   }
-}
-
-function spawnMongod(binary, paths, port) {
-  const options = [
-    ['--dbpath', paths.db],
-    ['--bind_ip', '127.0.0.1', '--port', port, '--nounixsocket'],
-    ['--replSet', NAME, '--keyFile', paths.keyFile, '--oplogSize', 990],
-    // Slow-query lines would copy members' details into the log.
-    ['--logpath', paths.log, '--logappend', '--quiet', '--slowOpSampleRate', 0],
-    ['--setParameter', 'shutdownTimeoutMillisForSignaledShutdown=0'],
-    ['--setParameter', 'diagnosticDataCollectionEnabled=false'],
-  ];
-  // Detached, so that Ctrl-C reaches only the server, which stops the database last.
-  return spawn(binary, options.flat().map(String), { stdio: 'ignore', detached: true });
-}
-
-const hasExited = child => child.exitCode !== null || child.signalCode !== null;
-
-async function becomePrimary(access, waitFor) {
   const members = [{ _id: 0, host: `127.0.0.1:${access.port}` }];
   const isPrimary = async () => (await answers(access))?.isWritablePrimary;
   await waitFor(() => answers(access));
@@ -81,7 +68,7 @@ async function becomePrimary(access, waitFor) {
     // A new database lets a local client in until its first user exists.
     await asAdmin({ port: access.port }, async admin => {
       await admin
-        .command({ replSetInitiate: { _id: NAME, members } })
+        .command({ replSetInitiate: { _id: REPLICA_SET, members } })
         .catch(failure => failure.code === ALREADY_INITIALIZED || Promise.reject(failure));
       await waitFor(isPrimary);
       await admin.command({ createUser: NAME, pwd: access.password, roles: ['root'] });
@@ -90,51 +77,54 @@ async function becomePrimary(access, waitFor) {
   await waitFor(isPrimary);
 }
 
+async function launch(binary, dataDir, paths) {
+  const remembered = await readAccess(dataDir);
+  const password = remembered?.password ?? randomBytes(24).toString('hex');
+  for (const giveUpAt = Date.now() + ORPHAN_PATIENCE_MS; ; await sleep(250)) {
+    const access = { password, port: await getPort({ host: '127.0.0.1', port: remembered?.port }) };
+    await saveAccess(dataDir, access);
+    const mongod = runMongod(binary, paths, access.port);
+    try {
+      await becomePrimary(mongod, access);
+      return { mongod, access };
+    } catch (error) {
+      await mongod.stop();
+      const isHeld = mongod.foundFolderHeld();
+      if (Date.now() > giveUpAt || !(isHeld || mongod.foundPortTaken())) {
+        throw new StartupError(
+          `The database in DATA_DIR could not start (${error.message}); its log is ${paths.log}.`,
+        );
+      }
+      if (isHeld) stopOrphan(paths);
+    }
+  }
+}
+
 /** Runs a private one-member replica set in `dataDir`, and restarts it if it dies. */
 export async function startLocalDatabase({ dataDir, mongodPath }) {
   const binary = await findMongod(mongodPath);
-  const paths = dataPaths(dataDir);
   const releaseFolder = await claimDataFolder(dataDir);
-  const remembered = await readAccess(dataDir);
-  if (remembered) await stopOrphan(remembered, paths);
-  const access = {
-    password: remembered?.password ?? randomBytes(24).toString('hex'),
-    port: await getPort({ host: '127.0.0.1', port: remembered?.port }),
-  };
-  await saveAccess(dataDir, access);
-
-  let child = spawnMongod(binary, paths, access.port);
+  const paths = dataPaths(await realpath(dataDir));
+  const { access, mongod: first } = await launch(binary, dataDir, paths);
+  let mongod = first;
   let stopping = false;
-
-  async function waitFor(condition) {
-    while (!hasExited(child)) {
-      const result = await condition();
-      if (result) return result;
-      await sleep(50);
-    }
-    throw new StartupError(`The database stopped while starting. Its log is ${paths.log}.`);
-  }
 
   async function supervise() {
     while (!stopping) {
-      await once(child, 'exit');
+      await mongod.exited;
       if (stopping) return;
       log.error('The database stopped, and is being started again');
       await sleep(1000);
-      if (!stopping) child = spawnMongod(binary, paths, access.port);
+      if (!stopping) mongod = runMongod(binary, paths, access.port);
     }
   }
 
   async function stop() {
     stopping = true;
-    if (!hasExited(child) && child.kill()) await once(child, 'exit');
+    await mongod.stop();
     await releaseFolder();
   }
 
-  await becomePrimary(access, waitFor).catch(async error => {
-    await stop();
-    throw error;
-  });
   supervise();
   return { uri: localUri(access), stop };
 }

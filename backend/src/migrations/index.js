@@ -23,7 +23,13 @@ async function createIndexes() {
   );
 }
 
+/** In `meta` from the start of a restore until its end. */
+export const RESTORING = 'restoring';
+
 export async function migrate() {
+  if (await readMeta(RESTORING)) {
+    throw new StartupError('A restore into this database did not finish. Run the restore again.');
+  }
   const version = await storedVersion();
   if (version > SCHEMA_VERSION) {
     throw new StartupError(
