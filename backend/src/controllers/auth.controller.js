@@ -23,7 +23,7 @@ function handOver(tokens, { body, req, res }) {
     ...cookieOptions(req),
     maxAge: REFRESH_TOKEN_MS,
   });
-  return { token: tokens.token };
+  return { token: tokens.token, userId: tokens.userId };
 }
 
 export const requestCode = ({ body }) => sendSignInCode(body.email);

@@ -13,17 +13,17 @@ export const REFRESH_TOKEN_MS = 30 * DAY_MS;
 
 const signedOut = () => new Refusal('unauthenticated', 'Sign in to continue.');
 
-function issueTokens(sessionId, generation) {
+function issueTokens({ _id: sessionId, userId }, generation) {
   const refreshToken = randomBytes(32).toString('base64url');
   const expiresAt = fromNow(REFRESH_TOKEN_MS);
   insertOnCommit(RefreshToken, { _id: digest(refreshToken), sessionId, generation, expiresAt });
-  return { token: signToken({ sid: sessionId }, 'api', TOKEN_SECONDS), refreshToken };
+  return { token: signToken({ sid: sessionId }, 'api', TOKEN_SECONDS), refreshToken, userId };
 }
 
 export async function startSession(userId, { byCode }) {
   const byCodeAt = byCode ? new Date() : null;
   const session = await Session.create({ userId, byCodeAt, expiresAt: fromNow(REFRESH_TOKEN_MS) });
-  return issueTokens(session._id, 0);
+  return issueTokens(session, 0);
 }
 
 /** Ends the matching sign-ins with their tokens, links and sockets. Call it in a transaction. */
@@ -43,11 +43,11 @@ export async function refreshSession(refreshToken) {
     if (!used || used.expiresAt < new Date()) return null;
     const { sessionId, generation } = used;
     // Replies get lost, so a token works until a later one has been used. After that it was stolen.
-    const { matchedCount } = await Session.updateOne(
+    const session = await Session.findOneAndUpdate(
       { _id: sessionId, generation: { $lte: generation } },
       { generation, expiresAt: fromNow(REFRESH_TOKEN_MS) },
     );
-    return matchedCount ? issueTokens(sessionId, generation + 1) : endSessions({ _id: sessionId });
+    return session ? issueTokens(session, generation + 1) : endSessions({ _id: sessionId });
   });
   if (!tokens) throw signedOut();
   return tokens;

@@ -1,0 +1,3 @@
+import { useList } from './hooks';
+
+export const useCatalogue = filters => useList('/products', filters);

@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
+import { useIsOnline } from '../api/connection';
+import { colors, corners, fonts, space, TOUCH } from '../theme';
+
+const LOOKS = {
+  primary: { mode: 'contained' },
+  secondary: { mode: 'outlined', buttonColor: colors.card },
+  quiet: { mode: 'text' },
+  danger: { mode: 'outlined', buttonColor: colors.card, textColor: colors.rose },
+  destroy: { mode: 'contained', buttonColor: colors.rose },
+};
+
+/** With `writes`, it is disabled while offline. `busy` shows a spinner and ignores further taps. */
+export function Button({
+  look = 'primary',
+  label,
+  onPress,
+  writes,
+  busy,
+  disabled,
+  grow,
+  style,
+  ...props
+}) {
+  const isOnline = useIsOnline();
+  return (
+    <PaperButton
+      {...LOOKS[look]}
+      compact
+      loading={busy}
+      disabled={Boolean(disabled || (writes && !isOnline))}
+      onPress={() => busy || onPress()}
+      style={[styles.button, grow && styles.grow, style]}
+      contentStyle={[styles.content, look !== 'quiet' && styles.padded]}
+      labelStyle={styles.label}
+      {...props}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+/** `label` is what a screen reader says. */
+export function IconButton({
+  label,
+  onPress,
+  writes,
+  disabled,
+  color = colors.ink,
+  style,
+  ...props
+}) {
+  const isOnline = useIsOnline();
+  return (
+    <PaperIconButton
+      accessibilityLabel={label}
+      iconColor={color}
+      size={22}
+      disabled={Boolean(disabled || (writes && !isOnline))}
+      onPress={() => onPress()}
+      style={[styles.icon, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: corners.pill, minWidth: TOUCH, maxWidth: '100%' },
+  grow: { flexGrow: 1 },
+  content: { minHeight: TOUCH },
+  padded: { paddingHorizontal: space.md },
+  label: { fontFamily: fonts.semiBold, fontSize: 15 },
+  icon: { width: TOUCH, height: TOUCH, margin: 0, borderRadius: corners.pill },
+});
