@@ -1,3 +1,4 @@
+import { PRODUCT_FIELDS } from '#domain/products.js';
 import { browsePage } from '../repositories/browse.repository.js';
 import {
   browseSummary,
@@ -26,10 +27,13 @@ export const summary = ({ actor }) => browseSummary(actor.business);
 
 export const wholesalers = ({ actor, query }) => wholesalerPage(actor.business, query);
 
-export const productOffers = async ({ actor, params, query }) =>
-  presentPage(await productOffersPage(actor.business, params.id, query), offer =>
-    present(offer, [...FOR_SALONS, 'cheapest', 'nearest']),
-  );
+export async function productOffers({ actor, params, query }) {
+  const page = await productOffersPage(actor.business, params.id, query);
+  return {
+    ...presentPage(page, offer => present(offer, [...FOR_SALONS, 'cheapest', 'nearest'])),
+    product: present(page.product, ['brandName', ...PRODUCT_FIELDS]),
+  };
+}
 
 export const shelf = async ({ actor, params, query }) =>
   presentPage(

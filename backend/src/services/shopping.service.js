@@ -2,7 +2,6 @@ import { shownDistanceKm } from '#domain/distance.js';
 import { unitPricePaise } from '#domain/money.js';
 import { isOfferActive } from '#domain/offers.js';
 import { byId } from '../lib/database.js';
-import { found } from '../lib/errors.js';
 import { Offer } from '../models/offer.model.js';
 import { browsePage, onSaleFor } from '../repositories/browse.repository.js';
 import {
@@ -11,6 +10,7 @@ import {
   wholesalersReaching,
 } from '../repositories/market.repository.js';
 import { mapPage, pageInMemory } from '../repositories/paging.js';
+import { findVisibleListing } from './catalogue.service.js';
 
 /** The offers matching `filter` that this salon may see: active, and from a wholesaler in range. */
 export async function offersSeenBy(salon, filter) {
@@ -32,10 +32,12 @@ export async function offersSeenBy(salon, filter) {
   });
 }
 
-/** Cheapest first, with the sold-out ones last. */
+/** The `product`, and its offers: cheapest first, with the sold-out ones last. */
 export async function productOffersPage(salon, productId, paging) {
-  const offers = await offersSeenBy(salon, { productId });
-  found(listingOf(productId)?.visible, 'product');
+  const [product, offers] = await Promise.all([
+    findVisibleListing(productId),
+    offersSeenBy(salon, { productId }),
+  ]);
   const inStock = offers.filter(offer => offer.stock > 0);
   const lowest = field => Math.min(...inStock.map(offer => offer[field]));
   const [cheapest, nearest] = [lowest('unitPricePaise'), lowest('distanceKm')];
@@ -44,7 +46,7 @@ export async function productOffersPage(salon, productId, paging) {
     offer => [offer.stock > 0 ? 0 : 1, offer.unitPricePaise, offer.distanceKm, String(offer._id)],
     paging,
   );
-  return mapPage(page, offer => ({
+  return mapPage({ ...page, product }, offer => ({
     ...offer,
     cheapest: offer.stock > 0 && offer.unitPricePaise === cheapest,
     nearest: offer.stock > 0 && offer.distanceKm === nearest,
