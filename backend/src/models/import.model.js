@@ -14,7 +14,7 @@ export const Import = defineModel(
     // What each row was previewed as, so that applying never does what was not shown.
     previewed: Mixed,
     // Set once it has been applied.
-    counts: Mixed,
+    outcome: Mixed,
     expiresAt: Date,
   },
   [[{ ownerId: 1, expiresAt: -1 }], EXPIRES],

@@ -1,0 +1,52 @@
+import Papa from 'papaparse';
+import { MAX_SHEET_ROWS, tooManyRows, unreadable } from './refusals.js';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+const DECIMAL_COMMA = /^(\D*?)(\d+|\d{1,3}(?:\.\d{3})+),(\d{1,2})(\D*)$/;
+
+/** Papa Parse's own guess gives up on two columns under a title. This one splits the most rows alike. */
+function delimiterOf(text) {
+  const rowsSplitAlike = DELIMITERS.map(delimiter => {
+    const { data } = Papa.parse(text.slice(0, 50_000), { delimiter, preview: 50 });
+    const widths = data.map(row => row.length).filter(width => width > 1);
+    return Math.max(0, ...widths.map(width => widths.filter(other => other === width).length));
+  });
+  return DELIMITERS[rowsSplitAlike.indexOf(Math.max(...rowsSplitAlike))];
+}
+
+function readCell(text, delimiter) {
+  // ="00420" is how a CSV file makes Excel keep the zeros.
+  if (/^="[^"]*"$/.test(text)) return text.slice(2, -1);
+  // Excel separates with semicolons where the comma is the decimal mark.
+  if (delimiter === ';' && DECIMAL_COMMA.test(text)) {
+    const [, before, whole, fraction, after] = DECIMAL_COMMA.exec(text);
+    return { value: `${before}${whole.replaceAll('.', '')}.${fraction}${after}`, text };
+  }
+  return text;
+}
+
+/** The rows of CSV or tab-separated text, empty ones included. */
+export function readDelimited(given) {
+  const text = given.replace(/\r\n?/g, '\n');
+  const delimiter = delimiterOf(text);
+  const rows = [];
+  let line = 0;
+  let filled = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    fastMode: false,
+    step({ data, errors }) {
+      line++;
+      if (errors.length > 0) {
+        throw unreadable(
+          `Line ${line} has a quotation mark (") that is not closed properly. Fix it, or save the file as .xlsx.`,
+        );
+      }
+      if (!data.some(Boolean)) return;
+      if (++filled > MAX_SHEET_ROWS) throw tooManyRows();
+      rows[line - 1] = data.map(cell => readCell(cell, delimiter));
+    },
+  });
+  return rows;
+}
