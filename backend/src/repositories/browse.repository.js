@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { unitPricePaise } from '#domain/money.js';
 import {
   listingAt,
@@ -7,17 +8,16 @@ import {
   slotCount,
   wholesalersReaching,
 } from './market.repository.js';
-import { mapPage, pageInMemory } from './paging.js';
+import { mapPage, pageInMemory, pageInOrder } from './paging.js';
 import { priceListsOf } from './price-list.repository.js';
 
-/** What this salon can buy now, from all wholesalers in range or from one. */
-export async function onSaleFor(salon, wholesalerId) {
-  await refreshMarket();
-  const wholesalers = wholesalersReaching(salon).filter(
-    ({ id }) => !wholesalerId || id === wholesalerId,
-  );
-  const priceLists = await priceListsOf(wholesalers);
+// Neighbours share their wholesalers, and so the work of merging those price lists.
+const merges = new LRUCache({
+  maxSize: 2_000_000,
+  sizeCalculation: merge => merge.allListings.length + 100,
+});
 
+function mergePriceLists(priceLists) {
   const offerCounts = new Uint16Array(slotCount());
   const bestTenths = new Uint16Array(slotCount());
   for (const { slots, discountTenths, runs } of priceLists) {
@@ -31,7 +31,7 @@ export async function onSaleFor(salon, wholesalerId) {
   }
   const bestDiscountPct = listing => bestTenths[listing.slot] / 10;
   return {
-    wholesalers,
+    allListings: listingsByName(),
     listings: listingsByName().filter(listing => offerCounts[listing.slot] > 0),
     offerCount: listing => offerCounts[listing.slot] ?? 0,
     bestDiscountPct,
@@ -39,21 +39,37 @@ export async function onSaleFor(salon, wholesalerId) {
   };
 }
 
-const POSITION_BY = {
-  name: () => listing => [listing.sortKey],
-  price: onSale => listing => [onSale.lowestPricePaise(listing), listing.sortKey],
-  discount: onSale => listing => [-onSale.bestDiscountPct(listing), listing.sortKey],
-};
+/** What this salon can buy now, from all wholesalers in range or from one. */
+export async function onSaleFor(salon, wholesalerId) {
+  await refreshMarket();
+  const inRange = wholesalersReaching(salon);
+  const wholesalers = wholesalerId ? inRange.filter(({ id }) => id === wholesalerId) : inRange;
+  const priceLists = await priceListsOf(wholesalers);
+  // A list that has been reloaded has a new serial, and so never finds an old merge.
+  const key = priceLists.map(list => list.serial).join();
+  let merge = merges.get(key);
+  if (merge?.allListings !== listingsByName())
+    merges.set(key, (merge = mergePriceLists(priceLists)));
+  return { wholesalers, ...merge };
+}
+
+function sortedPage(onSale, isWanted, query) {
+  if (query.sort === 'name') {
+    return pageInOrder(onSale.listings, isWanted, listing => [listing.sortKey], query);
+  }
+  const rank =
+    query.sort === 'price' ? onSale.lowestPricePaise : listing => -onSale.bestDiscountPct(listing);
+  return pageInMemory(
+    onSale.listings.filter(isWanted),
+    listing => [rank(listing), listing.sortKey],
+    query,
+  );
+}
 
 export async function browsePage(salon, query) {
   const isWanted = await listingFilter(query);
   const onSale = await onSaleFor(salon, query.wholesalerId);
-  const page = pageInMemory(
-    onSale.listings.filter(isWanted),
-    POSITION_BY[query.sort](onSale),
-    query,
-  );
-  return mapPage(page, listing => ({
+  return mapPage(sortedPage(onSale, isWanted, query), listing => ({
     id: listing.id,
     name: listing.name,
     brandName: listing.brandName,

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { isTrading } from '#domain/businesses.js';
 import { deliversTo } from '#domain/distance.js';
 import { searchMatcher, searchText, sortName } from '#domain/search.js';
@@ -14,6 +15,7 @@ const slots = new Map();
 const listings = [];
 const wholesalers = new Map();
 let byName = [];
+const reachingByPlace = new LRUCache({ max: 5000 });
 
 /**
  * Stamp a changed listing or wholesaler with this, inside its transaction. Transactions that take
@@ -74,6 +76,7 @@ export const refreshMarket = batched(async () => {
     Business.find(changed, 'name lat lng deliveryRadiusKm regStatus suspended deleted').lean(),
   ]);
   changedWholesalers.forEach(rememberWholesaler);
+  if (changedWholesalers.length > 0) reachingByPlace.clear();
   changedListings.forEach(rememberListing);
   if (changedListings.length > 0) {
     // Starting from the old order leaves the sort little to do.
@@ -86,11 +89,18 @@ export const refreshMarket = batched(async () => {
   loadedRevision = revision;
 });
 
-/** Every listing, hidden ones too, in name order. */
+/** Every listing, hidden ones too, in name order. It is a new array whenever one has changed. */
 export const listingsByName = () => byName;
 
-export const wholesalersReaching = salon =>
-  [...wholesalers.values()].filter(wholesaler => deliversTo(wholesaler, salon));
+/** Shared between callers, so copy it before sorting. */
+export function wholesalersReaching(salon) {
+  const place = `${salon.lat} ${salon.lng}`;
+  if (!reachingByPlace.has(place)) {
+    const reaching = [...wholesalers.values()].filter(wholesaler => deliversTo(wholesaler, salon));
+    reachingByPlace.set(place, Object.freeze(reaching));
+  }
+  return reachingByPlace.get(place);
+}
 
 export async function categoryWithChildren(categoryId) {
   const children = await Category.find({ parentId: categoryId }, '_id').lean();

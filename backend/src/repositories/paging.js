@@ -60,6 +60,11 @@ export async function findPage(Model, filter, { sort, select, cursor, limit }) {
   return cutPage(records, limit, record => [record[field], record._id]);
 }
 
+const isSortable = part => ['number', 'string'].includes(typeof part);
+
+const positionIn = cursor =>
+  cursor && decodeCursor(cursor, position => Array.isArray(position) && position.every(isSortable));
+
 function comparePositions(a, b) {
   for (let index = 0; index < a.length; index++) {
     if (a[index] !== b[index]) return a[index] < b[index] ? -1 : 1;
@@ -72,9 +77,7 @@ function comparePositions(a, b) {
  * that ends in something unique. Only the page is kept sorted, never the whole list.
  */
 export function pageInMemory(items, positionOf, { cursor, limit }) {
-  const after =
-    cursor &&
-    decodeCursor(cursor, position => Array.isArray(position) && position.every(isSortable));
+  const after = positionIn(cursor);
   const best = [];
   for (const item of items) {
     const position = positionOf(item);
@@ -90,4 +93,18 @@ export function pageInMemory(items, positionOf, { cursor, limit }) {
   );
 }
 
-const isSortable = part => ['number', 'string'].includes(typeof part);
+/** As `pageInMemory`, for items that are already in order. It stops as soon as the page is full. */
+export function pageInOrder(items, isWanted, positionOf, { cursor, limit }) {
+  const after = positionIn(cursor);
+  let [first, end] = [0, after ? items.length : 0];
+  while (first < end) {
+    const middle = (first + end) >> 1;
+    if (comparePositions(positionOf(items[middle]), after) <= 0) first = middle + 1;
+    else end = middle;
+  }
+  const wanted = [];
+  for (let index = first; index < items.length && wanted.length <= limit; index++) {
+    if (isWanted(items[index])) wanted.push(items[index]);
+  }
+  return cutPage(wanted, limit, positionOf);
+}

@@ -12,6 +12,8 @@ const lists = new LRUCache({
   sizeCalculation: list => list.slots.length + 1,
 });
 
+let listsLoaded = 0;
+
 const isOnSale = offer => offer.active && offer.stock > 0;
 
 /** Routine stock changes leave a price list as it is. */
@@ -38,6 +40,7 @@ async function loadList(wholesalerId, revision) {
   ]);
   return {
     revision,
+    serial: ++listsLoaded,
     slots: Uint32Array.from(productIds, slotOf),
     discountTenths: Uint16Array.from(discounts, pct => Math.round(pct * 10)),
     runs: Uint16Array.from(runs),
