@@ -20,11 +20,8 @@ const presentPreview = ({ table, choices, rows, ...preview }) => ({
   rows: rows.map(presentRow),
 });
 
-export async function preview({ actor, body, req }) {
-  // Multer reads the name as Latin-1, and browsers send it as UTF-8.
-  const fileName = Buffer.from(req.file.originalname, 'latin1').toString().slice(0, 200);
-  return presentPreview(await previewImport(actor, { fileName, bytes: req.file.buffer }, body));
-}
+export const preview = async ({ actor, body: { fileName, ...choices }, req }) =>
+  presentPreview(await previewImport(actor, { fileName, bytes: req.file.buffer }, choices));
 
 export const revise = async ({ actor, params, body }) =>
   presentPreview(await revisePreview(actor, params.id, body));

@@ -17,6 +17,7 @@ const formField = (field, parse) =>
   }, importChoices.shape[field]);
 
 const importForm = z.object({
+  fileName: z.string().max(300).optional(),
   sheet: formField('sheet', String),
   columns: formField('columns', JSON.parse),
   categoryId: formField('categoryId', String),

@@ -111,6 +111,10 @@ const namesOf = row =>
       .map(field => [field, shown(row.cell(field)).slice(0, 200)]),
   );
 
+/** A row that may be given a product carries its own words, which `values` may no longer hold. */
+const withOwnWords = (row, planned) =>
+  planned.canPick ? { ...planned, says: Object.values(namesOf(row)).join(' · ') } : planned;
+
 /** Gives each row's `{ line, action, values, message }`, and whatever else `planRow` adds. */
 export const planRows = (table, planRow) =>
   mapInTurns(table.rows, source => {
@@ -118,18 +122,23 @@ export const planRows = (table, planRow) =>
     try {
       requireWhole(row);
       const planned = planRow(row);
-      return { line: row.line, ...row.flags, ...planned, message: row.notes.join(' ') || null };
+      return withOwnWords(row, {
+        line: row.line,
+        ...row.flags,
+        ...planned,
+        message: row.notes.join(' ') || null,
+      });
     } catch (fault) {
       if (!(fault instanceof RowFault || fault instanceof Refusal)) throw fault;
       const { message, extra } = fault;
-      return {
+      return withOwnWords(row, {
         line: row.line,
         action: 'error',
         values: namesOf(row),
         message,
         ...row.flags,
         ...extra,
-      };
+      });
     }
   });
 
