@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { MAX_SHEET_ROWS, tooManyRows, unreadable } from './refusals.js';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
-const DECIMAL_COMMA = /^(\D*?)(\d+|\d{1,3}(?:\.\d{3})+),(\d{1,2})(\D*)$/;
+const CONTINENTAL_NUMBER = /^((?:₹|Rs\.?)?\s*)(\d+|\d{1,3}(?:[.\s]\d{3})+)(?:,(\d{1,2}))?(\s*%?)$/;
 
 /** Papa Parse's own guess gives up on two columns under a title. This one splits the most rows alike. */
 function delimiterOf(text) {
@@ -14,21 +14,21 @@ function delimiterOf(text) {
   return DELIMITERS[rowsSplitAlike.indexOf(Math.max(...rowsSplitAlike))];
 }
 
-function readCell(text, delimiter) {
+function readCell(text, hasDecimalCommas) {
   // ="00420" is how a CSV file makes Excel keep the zeros.
   if (/^="[^"]*"$/.test(text)) return text.slice(2, -1);
-  // Excel separates with semicolons where the comma is the decimal mark.
-  if (delimiter === ';' && DECIMAL_COMMA.test(text)) {
-    const [, before, whole, fraction, after] = DECIMAL_COMMA.exec(text);
-    return { value: `${before}${whole.replaceAll('.', '')}.${fraction}${after}`, text };
-  }
-  return text;
+  const [, before, whole, fraction = '0', after] =
+    (hasDecimalCommas && CONTINENTAL_NUMBER.exec(text)) || [];
+  if (!whole || /^\d+$/.test(text)) return text;
+  return { value: `${before}${whole.replace(/\D/g, '')}.${fraction}${after}`, text };
 }
 
 /** The rows of CSV or tab-separated text, empty ones included. */
 export function readDelimited(given) {
   const text = given.replace(/\r\n?/g, '\n');
   const delimiter = delimiterOf(text);
+  // Excel separates with semicolons where the comma is the decimal mark.
+  const hasDecimalCommas = delimiter === ';' && /\d,\d\d?\s?%?"?(;|$)/m.test(text);
   const rows = [];
   let line = 0;
   let filled = 0;
@@ -45,7 +45,7 @@ export function readDelimited(given) {
       }
       if (!data.some(Boolean)) return;
       if (++filled > MAX_SHEET_ROWS) throw tooManyRows();
-      rows[line - 1] = data.map(cell => readCell(cell, delimiter));
+      rows[line - 1] = data.map(cell => readCell(cell, hasDecimalCommas));
     },
   });
   return rows;

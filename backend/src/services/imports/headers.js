@@ -81,7 +81,11 @@ export function meaningsOf(kind, parts) {
   const whole = parts.join(' ');
   if (whole.length > 100) return [];
   const readings = [whole];
-  if (!OTHER_GROUPS.test(whole)) readings.push(whole.replace(/\(.*?\)/g, ''), parts.at(-1) ?? '');
+  // Whatever stands above the header proper, such as a stock group's name, can be left off.
+  for (let top = 1; top < parts.length && !OTHER_GROUPS.test(parts[top - 1]); top++) {
+    readings.push(parts.slice(top).join(' '));
+  }
+  if (!OTHER_GROUPS.test(whole)) readings.push(whole.replace(/\(.*?\)/g, ''));
   for (const reading of readings.map(bare)) {
     const meanings = PATTERNS[kind].filter(({ pattern }) => pattern.test(reading));
     // "Discount (Rs)" is an amount, and would be misread as a percentage.

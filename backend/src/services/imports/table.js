@@ -10,6 +10,14 @@ const NAMING_FIELDS = ['name', 'sku'];
 const TOTAL =
   /^((grand|sub|group|page|net)[ -]?)?totals?\s*(:.*|\(.*\)|items?|stock|qty|quantity)?$/i;
 
+const MAIN_COLUMNS = {
+  products: { fields: ['mrpPaise'], notice: 'No column was read as the MRP.' },
+  offers: {
+    fields: ['stock', 'discountPct', 'unitPricePaise', 'minQty', 'active'],
+    notice: 'No column was read as stock, a discount or a selling price.',
+  },
+};
+
 const textOf = cell => oneLine(shown(cell));
 const filled = ({ cells }) => cells.filter(cell => cell !== null);
 const isPeriod = text => /\d[-/ ](\d\d?|[a-z]{3,9})[-/ ]\d{2}/i.test(text);
@@ -64,7 +72,7 @@ function bandFrom(kind, rows, start, chosen) {
     filled(row).some(cell => meanings(cell)[0] || /^(%|\(.*\))$/.test(textOf(cell)));
   let end = start;
   for (let next = start + 1; next < start + MAX_HEADER_ROWS; next++) {
-    if (rows[next]?.line !== rows[next - 1].line + 1 || holdsItem(rows[next])) break;
+    if (!rows[next] || holdsItem(rows[next])) break;
     if (addsToHeader(rows[next])) end = next;
   }
   // "Quantity" twice in one row can only be told apart by the groups above it.
@@ -146,7 +154,14 @@ function itemRows(rows, band, columns) {
   const isTotal = ({ cells }) =>
     cells.some(isTotalLabel) && naming.every(index => !cells[index] || isTotalLabel(cells[index]));
   const isHeaderAgain = row => repeatedHeaders.has(signature(row)) && !row.cells.some(looksNumeric);
-  return rows.filter(row => !isTotal(row) && !isHeaderAgain(row));
+  // Such as "Rs" and "Nos" under their headers.
+  const holdsUnits = row =>
+    naming.length > 0 &&
+    naming.every(index => !row.cells[index]) &&
+    filled(row).every(cell => /^\D{1,8}$/.test(shown(cell)));
+  return rows.filter(
+    (row, index) => !isTotal(row) && !isHeaderAgain(row) && !(index === 0 && holdsUnits(row)),
+  );
 }
 
 function chooseSheet(kind, sheets, { sheet: name, columns: chosen = {} }) {
@@ -168,6 +183,8 @@ export function findTable(kind, sheets, choices) {
   const { columns, notices } = chooseColumns(kind, headers, below, choices.columns ?? {});
   const rows = itemRows(below, band, columns);
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  const { fields, notice } = MAIN_COLUMNS[kind];
+  if (!fields.some(field => columns[field])) notices.push(notice);
   if (sheets.length > 1) {
     notices.push(
       `Only the sheet ${quoted(sheet.name)} was read, of ${sheets.length} in this file.`,
