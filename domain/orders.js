@@ -46,17 +46,15 @@ export const orderActionsFor = (order, role) =>
 /** How long an order may stay in a status before admins see it as waiting too long. */
 export const PATIENCE_HOURS = { placed: 24, accepted: 48, dispatched: 72 };
 
+export const isWaitingTooLong = ({ status, statusAt }, now) =>
+  now - new Date(statusAt) >= PATIENCE_HOURS[status] * 3_600_000;
+
+/** A tab's count stops here, so that years of closed orders cost nothing to count. */
+export const MAX_TAB_COUNT = 1000;
+
 export const lineTotalPaise = line => line.unitPricePaise * line.qty;
 
 export const orderTotals = lines => ({
   totalPaise: lines.reduce((sum, line) => sum + lineTotalPaise(line), 0),
   mrpTotalPaise: lines.reduce((sum, line) => sum + line.mrpPaise * line.qty, 0),
 });
-
-/** A line may shrink to its minimum, or below it where the wholesaler suggested so. */
-export function lowestEditQty(order, line) {
-  const suggested = order.editRequest?.lines.find(
-    ({ offerId }) => String(offerId) === String(line.offerId),
-  );
-  return Math.min(line.qty, line.minQty, suggested?.qty || Infinity);
-}

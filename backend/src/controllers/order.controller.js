@@ -2,22 +2,24 @@ import { adminDecision } from '#domain/schemas/fields.js';
 import { checked } from '../middlewares/validation.middleware.js';
 import { orderCounts, orderPage } from '../repositories/order.repository.js';
 import { linesWithOffers } from '../services/order-lines.service.js';
-import { actOnOrder, findOrder, placeOrder } from '../services/order.service.js';
+import { placeOrder } from '../services/order-placing.service.js';
+import { actOnOrder, findOrder } from '../services/order.service.js';
 import { present, presentPage } from './present.js';
 
 const SUMMARY = [
   ...['number', 'salonId', 'wholesalerId', 'lineCount', 'totalPaise', 'mrpTotalPaise', 'status'],
-  ...['editRequest', 'problemAt', 'version', 'createdAt', 'updatedAt'],
+  ...['editRequest', 'editedAt', 'problemAt', 'version', 'createdAt', 'updatedAt'],
 ];
 const WHOLE = [
   ...SUMMARY,
-  ...['salon', 'wholesaler', 'lines', 'note', 'reason', 'editedAt', 'problems', 'history'],
+  ...['salon', 'wholesaler', 'lines', 'note', 'reason', 'problems', 'history'],
 ];
 
 export const presentOrder = (order, fields = WHOLE) => ({
   ...present(order, fields),
   salonName: order.salon.name,
   wholesalerName: order.wholesaler.name,
+  statusAt: order.history.at(-1).at,
 });
 
 /** A wholesaler who has yet to decide sees each line's `stock`. */

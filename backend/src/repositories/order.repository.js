@@ -1,11 +1,11 @@
-import { ORDER_TABS } from '#domain/orders.js';
+import { MAX_TAB_COUNT, ORDER_TABS } from '#domain/orders.js';
 import { IS_DATE } from '../models/define.js';
 import { Order } from '../models/order.model.js';
 import { findPage, searchFilter } from './paging.js';
 
 const SUMMARY =
   'number salonId wholesalerId salon.name wholesaler.name lineCount totalPaise mrpTotalPaise ' +
-  'status editRequest problemAt attentionAt version createdAt updatedAt';
+  'status editRequest.at editedAt problemAt history.at attentionAt version createdAt updatedAt';
 
 /** The filter for the orders that this actor may see. */
 export const ordersOf = ({ role, business }) =>
@@ -36,12 +36,14 @@ export function orderPage(actor, query) {
   );
 }
 
+const countOf = filter => Order.countDocuments(filter).limit(MAX_TAB_COUNT);
+
 /** A party's orders by tab. For an admin, those that need attention. */
 export async function orderCounts(actor) {
-  if (actor.role === 'admin') return { attention: await Order.countDocuments(needingAttention()) };
+  if (actor.role === 'admin') return { attention: await countOf(needingAttention()) };
   const counts = Object.entries(ORDER_TABS).map(async ([tab, statuses]) => [
     tab,
-    await Order.countDocuments({ ...ordersOf(actor), status: { $in: statuses } }),
+    await countOf({ ...ordersOf(actor), status: { $in: statuses } }),
   ]);
   return Object.fromEntries(await Promise.all(counts));
 }

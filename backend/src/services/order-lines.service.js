@@ -2,7 +2,7 @@ import { pick } from '#domain/changes.js';
 import { deliversTo } from '#domain/distance.js';
 import { formatRupees, unitPricePaise } from '#domain/money.js';
 import { isOfferActive } from '#domain/offers.js';
-import { lowestEditQty } from '#domain/orders.js';
+import { keepsSnapshot, lowestEditQty } from '#domain/order-edits.js';
 import { byId } from '../lib/database.js';
 import { Refusal } from '../lib/errors.js';
 import { Offer } from '../models/offer.model.js';
@@ -71,7 +71,7 @@ export async function priceLines(wanted, salon, wholesaler) {
 /** Kept and reduced lines keep their snapshot. Added and increased ones are priced as new. */
 export async function editLines(order, wanted, salon, wholesaler) {
   const placed = byId(order.lines, 'offerId');
-  const isKept = line => line.qty <= placed.get(line.offerId)?.qty;
+  const isKept = line => keepsSnapshot(placed.get(line.offerId), line.qty);
   const kept = wanted.filter(isKept).map(({ offerId, qty }) => ({ ...placed.get(offerId), qty }));
   refuseBelowMinimum(
     kept.map(line => ({ ...line, minQty: lowestEditQty(order, placed.get(String(line.offerId))) })),

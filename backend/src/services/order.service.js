@@ -1,27 +1,19 @@
 import { isTrading } from '#domain/businesses.js';
-import { changedFields, pick } from '#domain/changes.js';
+import { changedFields } from '#domain/changes.js';
+import { keepsSnapshot } from '#domain/order-edits.js';
 import { canActOnOrder, ORDER_ACTIONS, orderTotals, PATIENCE_HOURS } from '#domain/orders.js';
 import { searchWords } from '#domain/search.js';
-import { byId, newId } from '../lib/database.js';
+import { byId } from '../lib/database.js';
 import { found, invalid, Refusal, requireVersion } from '../lib/errors.js';
-import { newOrderMail } from '../lib/mail-texts.js';
 import { emitOnCommit, rooms } from '../lib/realtime.js';
 import { fromNow, HOUR_MS } from '../lib/time.js';
-import { insertOnCommit, inTransactionFor } from '../lib/transaction.js';
+import { inTransactionFor } from '../lib/transaction.js';
 import { settings } from '../config/settings.js';
 import { Business } from '../models/business.model.js';
-import { Order, PARTY_FIELDS } from '../models/order.model.js';
+import { Order } from '../models/order.model.js';
 import { ordersOf } from '../repositories/order.repository.js';
 import { audit, SYSTEM } from './audit.service.js';
-import { onceForKey } from './idempotency.service.js';
-import { queueMail } from './mail.service.js';
-import {
-  editLines,
-  priceLines,
-  refuseUnavailable,
-  reserveStock,
-  returnStock,
-} from './order-lines.service.js';
+import { editLines, reserveStock, returnStock } from './order-lines.service.js';
 
 const MAX_PROBLEMS = 20;
 // Earlier than any waiting time, so that admins see reported problems first.
@@ -30,30 +22,31 @@ const AT_ONCE = new Date(0);
 export const findOrder = async (actor, id) =>
   found(await Order.findOne({ _id: id, ...ordersOf(actor) }).lean(), 'order');
 
-export const orderSearchWords = order =>
-  searchWords(order.number, order.salon.name, order.wholesaler.name);
+/** Over the phone nobody reads a number's leading zeros, so it is found without them too. */
+export const orderSearchWords = ({ number, salon, wholesaler }) =>
+  searchWords(number, number.replace(/^.*-0*/, ''), salon.name, wholesaler.name);
 
-const withLines = lines => ({ lines, lineCount: lines.length, ...orderTotals(lines) });
+export const withLines = lines => ({ lines, lineCount: lines.length, ...orderTotals(lines) });
 
-const historyEntry = (actor, status, at) => ({
+export const historyEntry = (actor, status, at) => ({
   status,
   at,
   by: String(actor.id),
   role: actor.role,
 });
 
-function attentionAt({ status, problemAt }) {
+export function attentionAt({ status, problemAt }) {
   if (problemAt && canActOnOrder({ status }, 'report-problem', 'salon')) return AT_ONCE;
   return PATIENCE_HOURS[status] ? fromNow(PATIENCE_HOURS[status] * HOUR_MS) : null;
 }
 
-function record(actor, action, order, detail) {
+export function recordOrderAction(actor, action, order, detail) {
   audit(actor, `order.${action}`, order._id, { number: order.number, ...detail });
   const parties = [order.salonId, order.wholesalerId].map(rooms.business);
   emitOnCommit(parties, 'order:updated', { orderId: String(order._id), status: order.status });
 }
 
-function requireTrading(...parties) {
+export function requireTrading(...parties) {
   if (!parties.every(isTrading)) {
     throw new Refusal('party_suspended', 'The other business is not trading at present.');
   }
@@ -65,59 +58,6 @@ async function tradingParties({ salonId, wholesalerId }) {
   return [parties.get(String(salonId)), parties.get(String(wholesalerId))];
 }
 
-// Both parties are written, so that an order cannot slip past a suspension or a deletion.
-const holdParty = (filter, counter) =>
-  Business.findOneAndUpdate(
-    filter,
-    { $inc: { [counter]: 1 } },
-    {
-      returnDocument: 'after',
-      lean: true,
-      projection: [
-        ...PARTY_FIELDS,
-        ...['ownerId', 'regStatus', 'suspended', 'deleted'],
-        ...['deliveryRadiusKm', 'orderPrefix', 'orderCount'],
-      ],
-    },
-  );
-
-async function createOrder(actor, { wholesalerId, note, lines }) {
-  const seller = { _id: wholesalerId, type: 'wholesaler', regStatus: 'approved' };
-  const wholesaler = (await holdParty(seller, 'orderCount')) ?? refuseUnavailable(lines);
-  const salon = await holdParty({ _id: actor.business._id }, 'lock');
-  requireTrading(salon, wholesaler);
-
-  const now = new Date();
-  const order = {
-    _id: newId(),
-    number: `${wholesaler.orderPrefix}-${String(wholesaler.orderCount).padStart(4, '0')}`,
-    salonId: salon._id,
-    wholesalerId: wholesaler._id,
-    salon: pick(salon, PARTY_FIELDS),
-    wholesaler: pick(wholesaler, PARTY_FIELDS),
-    ...withLines(await priceLines(lines, salon, wholesaler)),
-    status: 'placed',
-    note: note || null,
-    problems: [],
-    history: [historyEntry(actor, 'placed', now)],
-    attentionAt: attentionAt({ status: 'placed' }),
-    version: 1,
-    createdAt: now,
-    updatedAt: now,
-  };
-  insertOnCommit(Order, { ...order, searchWords: orderSearchWords(order) });
-  record(actor, 'place', order);
-  queueMail(wholesaler.ownerId, newOrderMail(order), [salon._id]);
-  return order;
-}
-
-export const placeOrder = (actor, body, key) =>
-  onceForKey(
-    { actor, key, request: ['order', body], businessId: body.wholesalerId },
-    () => createOrder(actor, body),
-    id => findOrder(actor, id),
-  );
-
 /** What each action does besides moving the status. Each gives the fields to store, or null for none. */
 const EFFECTS = {
   async accept(order) {
@@ -128,8 +68,9 @@ const EFFECTS = {
   },
   'request-edit'(order, { reason, lines }) {
     const ordered = byId(order.lines, 'offerId');
-    if (!lines.every(line => ordered.has(line.offerId))) {
-      throw invalid({ lines: 'Suggest quantities only for products that are in the order.' });
+    // Only reductions keep their price, so only they can be taken in one tap.
+    if (!lines.every(({ offerId, qty }) => keepsSnapshot(ordered.get(offerId), qty))) {
+      throw invalid({ lines: 'Suggest only products in the order, and no more than was ordered.' });
     }
     return { editRequest: { reason, lines, at: new Date() } };
   },
@@ -183,7 +124,7 @@ async function advanceOrder(actor, order, action, body) {
   };
   await Order.updateOne({ _id: order._id }, update);
   const advanced = { ...order, ...update };
-  record(actor, action, advanced, { reason: body.reason });
+  recordOrderAction(actor, action, advanced, { reason: body.reason });
   return advanced;
 }
 
