@@ -13,11 +13,10 @@ const presentCategory = category =>
 
 export async function list({ actor, query }) {
   const categories = await listCategories();
-  const counts =
-    query.counts && actor.role === 'admin' && (await productCountsByCategory(categories));
+  const counts = query.counts && actor.role === 'admin' && (await productCountsByCategory());
   const items = categories.map(category => ({
     ...presentCategory(category),
-    ...(counts && { productCount: counts.get(String(category._id)) }),
+    ...(counts && { productCount: counts.get(String(category._id)) ?? 0 }),
   }));
   return { items, nextCursor: null };
 }

@@ -14,5 +14,11 @@ export const AuditEntry = defineModel(
     at: Date,
     detail: Mixed,
   },
-  [[NEWEST], [{ actorId: 1, ...NEWEST }], [{ action: 1, ...NEWEST }], [{ targetId: 1, ...NEWEST }]],
+  [
+    [NEWEST],
+    [{ actorId: 1, ...NEWEST }],
+    [{ action: 1, ...NEWEST }],
+    [{ actorId: 1, action: 1, ...NEWEST }],
+    [{ targetId: 1, ...NEWEST }],
+  ],
 );
