@@ -1,14 +1,14 @@
 import { LRUCache } from 'lru-cache';
 import { unitPricePaise } from '#domain/money.js';
+import { listingFilter, searchCandidates } from './listing-search.repository.js';
 import {
   listingAt,
-  listingFilter,
   listingsByName,
   refreshMarket,
   slotCount,
   wholesalersReaching,
 } from './market.repository.js';
-import { mapPage, pageInMemory, pageInOrder } from './paging.js';
+import { mapPage, pageInOrder } from './paging.js';
 import { priceListsOf } from './price-list.repository.js';
 
 // Neighbours share their wholesalers, and so the work of merging those price lists.
@@ -32,6 +32,7 @@ function mergePriceLists(priceLists) {
   const bestDiscountPct = listing => bestTenths[listing.slot] / 10;
   return {
     allListings: listingsByName(),
+    bySort: {},
     listings: listingsByName().filter(listing => offerCounts[listing.slot] > 0),
     offerCount: listing => offerCounts[listing.slot] ?? 0,
     bestDiscountPct,
@@ -53,17 +54,28 @@ export async function onSaleFor(salon, wholesalerId) {
   return { wholesalers, ...merge };
 }
 
-function sortedPage(onSale, isWanted, query) {
-  if (query.sort === 'name') {
-    return pageInOrder(onSale.listings, isWanted, listing => [listing.sortKey], query);
-  }
-  const rank =
-    query.sort === 'price' ? onSale.lowestPricePaise : listing => -onSale.bestDiscountPct(listing);
-  return pageInMemory(
-    onSale.listings.filter(isWanted),
-    listing => [rank(listing), listing.sortKey],
-    query,
+const RANK_BY = {
+  price: (onSale, listing) => onSale.lowestPricePaise(listing),
+  discount: (onSale, listing) => 1000 - Math.round(onSale.bestDiscountPct(listing) * 10),
+};
+
+/** Packs each whole-number rank with its place, because a typed array sorts many times faster. */
+function sortByRank(listings, rankOf) {
+  const packed = Float64Array.from(
+    listings,
+    (listing, place) => rankOf(listing) * listings.length + place,
   );
+  return Array.from(packed.sort(), both => listings[both % listings.length]);
+}
+
+function sortedPage(onSale, isWanted, query) {
+  const { q, sort } = query;
+  const rankOf = listing => RANK_BY[sort]?.(onSale, listing) ?? 0;
+  const inOrder = listings => (RANK_BY[sort] ? sortByRank(listings, rankOf) : listings);
+  const listings = q
+    ? inOrder(searchCandidates(q).filter(onSale.offerCount))
+    : (onSale.bySort[sort] ??= inOrder(onSale.listings));
+  return pageInOrder(listings, isWanted, listing => [rankOf(listing), listing.sortKey], query);
 }
 
 export async function browsePage(salon, query) {

@@ -1,10 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { isTrading } from '#domain/businesses.js';
 import { deliversTo } from '#domain/distance.js';
-import { searchMatcher, searchText, sortName } from '#domain/search.js';
+import { searchText, sortName } from '#domain/search.js';
 import { batched } from '../lib/batched.js';
 import { Business } from '../models/business.model.js';
-import { Category } from '../models/category.model.js';
 import { Listing } from '../models/listing.model.js';
 import { nextInSequence, readMeta } from '../models/meta.model.js';
 
@@ -92,6 +91,8 @@ export const refreshMarket = batched(async () => {
 /** Every listing, hidden ones too, in name order. It is a new array whenever one has changed. */
 export const listingsByName = () => byName;
 
+export const allWholesalers = () => [...wholesalers.values()];
+
 /** Shared between callers, so copy it before sorting. */
 export function wholesalersReaching(salon) {
   const place = `${salon.lat} ${salon.lng}`;
@@ -102,28 +103,4 @@ export function wholesalersReaching(salon) {
   return reachingByPlace.get(place);
 }
 
-export async function categoryWithChildren(categoryId) {
-  const children = await Category.find({ parentId: categoryId }, '_id').lean();
-  return [categoryId, ...children.map(child => String(child._id))];
-}
-
-/** A test for listings, from the filters that every product list shares. */
-export async function listingFilter({ q, brandId, categoryId }) {
-  const matchesSearch = searchMatcher(q);
-  const categoryIds = categoryId && (await categoryWithChildren(categoryId));
-  return listing =>
-    (!brandId || listing.brandId === brandId) &&
-    (!categoryIds || categoryIds.includes(listing.categoryId)) &&
-    matchesSearch(listing.searchText);
-}
-
-/** The brands of these listings, each with its `productCount`. */
-export function brandsAmong(someListings) {
-  const brands = new Map();
-  for (const { brandId, brandName } of someListings) {
-    if (!brands.has(brandId))
-      brands.set(brandId, { id: brandId, name: brandName, productCount: 0 });
-    brands.get(brandId).productCount++;
-  }
-  return [...brands.values()];
-}
+export { categoryWithChildren, listingFilter } from './listing-search.repository.js';

@@ -49,13 +49,13 @@ function afterCursor(Model, field, direction, cursor) {
 }
 
 /** A page in the order of one field, such as `{ createdAt: -1 }`. A deep page costs what the first does. */
-export async function findPage(Model, filter, { sort, select, cursor, limit }) {
+export async function findPage(Model, filter, { sort, select, hint, cursor, limit }) {
   const [[field, direction]] = Object.entries(sort);
   const wanted = withoutUnset(filter);
   const records = await Model.find(
     cursor ? { $and: [wanted, afterCursor(Model, field, direction, cursor)] } : wanted,
     select,
-    { sort: { ...sort, _id: direction }, limit: limit + 1, lean: true },
+    { sort: { ...sort, _id: direction }, limit: limit + 1, lean: true, ...(hint && { hint }) },
   );
   return cutPage(records, limit, record => [record[field], record._id]);
 }

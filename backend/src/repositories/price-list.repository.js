@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { batched } from '../lib/batched.js';
 import { byId } from '../lib/database.js';
 import { Offer, PriceList } from '../models/offer.model.js';
-import { slotOf } from './market.repository.js';
+import { allWholesalers, refreshMarket, slotOf } from './market.repository.js';
 
 const MAX_OFFERS_IN_MEMORY = 5_000_000;
 
@@ -74,3 +74,15 @@ export const priceListsOf = batched(async groups => {
   const fresh = await freshLists([...new Set(groups.flat())]);
   return groups.map(wholesalers => wholesalers.map(({ id }) => fresh.get(id)));
 });
+
+const PRELOAD_STEP = 5;
+
+/** Spares the first salon in each city a slow load, in steps small enough not to hold up requests. */
+export async function preloadPriceLists(signal) {
+  await refreshMarket();
+  const waiting = allWholesalers();
+  const hasRoom = () => lists.calculatedSize < MAX_OFFERS_IN_MEMORY / 2;
+  while (waiting.length > 0 && hasRoom() && !signal.aborted) {
+    await priceListsOf(waiting.splice(0, PRELOAD_STEP));
+  }
+}

@@ -1,5 +1,6 @@
 import { PRODUCT_STATUSES } from '#domain/products.js';
-import { searchMatcher, searchText, sortName } from '#domain/search.js';
+import { searchMatcher } from '#domain/search.js';
+import { batched } from '../lib/batched.js';
 import { byId } from '../lib/database.js';
 import { found } from '../lib/errors.js';
 import { Listing } from '../models/listing.model.js';
@@ -9,19 +10,19 @@ import { onSaleFor } from '../repositories/browse.repository.js';
 import {
   brandsAmong,
   listingFilter,
-  listingsByName,
-  refreshMarket,
-} from '../repositories/market.repository.js';
-import { mapPage, pageInMemory } from '../repositories/paging.js';
+  searchableBrand,
+  searchCandidates,
+} from '../repositories/listing-search.repository.js';
+import { listingsByName, refreshMarket } from '../repositories/market.repository.js';
+import { mapPage, pageInMemory, pageInOrder } from '../repositories/paging.js';
 import { statusFilter } from '../repositories/product.repository.js';
 
-export const findVisibleListing = async id =>
-  found(await Listing.findOne({ _id: id, visible: true }).lean(), 'product');
+const visibleListing = batched(async ids => {
+  const listings = byId(await Listing.find({ _id: { $in: ids }, visible: true }).lean());
+  return ids.map(id => listings.get(id));
+});
 
-async function visibleListings() {
-  await refreshMarket();
-  return listingsByName().filter(listing => listing.visible);
-}
+export const findVisibleListing = async id => found(await visibleListing(id), 'product');
 
 /** Adds `offerId`, which is null where this wholesaler does not offer the product. */
 export async function withOwnOffers(wholesalerId, listings) {
@@ -38,8 +39,13 @@ export async function withOwnOffers(wholesalerId, listings) {
 
 export async function cataloguePage(wholesalerId, query) {
   const isWanted = await listingFilter(query);
-  const candidates = !query.status || query.status === 'approved' ? await visibleListings() : [];
-  const page = pageInMemory(candidates.filter(isWanted), listing => [listing.sortKey], query);
+  await refreshMarket();
+  const page = pageInOrder(
+    !query.status || query.status === 'approved' ? searchCandidates(query.q) : [],
+    listing => listing.visible && isWanted(listing),
+    listing => [listing.sortKey],
+    query,
+  );
   // The copy in memory leaves out descriptions.
   const stored = await Listing.find({ _id: { $in: page.items.map(({ id }) => id) } }).lean();
   const listings = byId(await withOwnOffers(wholesalerId, stored));
@@ -56,18 +62,25 @@ export async function productCounts(brandId) {
 
 async function brandsSeenBy(actor, status) {
   if (actor.role === 'salon') return brandsAmong((await onSaleFor(actor.business)).listings);
-  if (actor.role !== 'admin' || status !== 'pending') return brandsAmong(await visibleListings());
-  return Product.aggregate([
+  if (actor.role !== 'admin' || status !== 'pending') {
+    await refreshMarket();
+    return brandsAmong(listingsByName());
+  }
+  const waiting = await Product.aggregate([
     { $match: statusFilter('pending') },
     { $group: { _id: '$brandId', name: { $first: '$brandName' }, productCount: { $sum: 1 } } },
     { $project: { _id: 0, id: { $toString: '$_id' }, name: 1, productCount: 1 } },
   ]);
+  return waiting.map(searchableBrand);
 }
 
 /** The brands that a product list can be filtered by. */
 export async function brandPage(actor, query) {
   const matches = searchMatcher(query.q);
   const brands = await brandsSeenBy(actor, query.status);
-  const wanted = brands.filter(brand => matches(searchText(brand.name)));
-  return pageInMemory(wanted, brand => [sortName(brand.name), brand.id], query);
+  const wanted = brands.filter(({ searchText }) => matches(searchText));
+  return mapPage(
+    pageInMemory(wanted, ({ position }) => position, query),
+    ({ brand }) => brand,
+  );
 }

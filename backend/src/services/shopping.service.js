@@ -2,6 +2,7 @@ import { shownDistanceKm } from '#domain/distance.js';
 import { unitPricePaise } from '#domain/money.js';
 import { isOfferActive } from '#domain/offers.js';
 import { byId } from '../lib/database.js';
+import { derivedFrom } from '../lib/derived.js';
 import { Offer } from '../models/offer.model.js';
 import { browsePage, onSaleFor } from '../repositories/browse.repository.js';
 import {
@@ -12,11 +13,18 @@ import {
 import { mapPage, pageInMemory } from '../repositories/paging.js';
 import { findVisibleListing } from './catalogue.service.js';
 
+const wholesalersById = derivedFrom(wholesalers => byId(wholesalers, 'id'));
+
+const categoryIdsOf = derivedFrom(listings => [
+  ...new Set(listings.map(({ categoryId }) => categoryId)),
+]);
+
 /** The offers matching `filter` that this salon may see: active, and from a wholesaler in range. */
 export async function offersSeenBy(salon, filter) {
   await refreshMarket();
-  const inRange = byId(wholesalersReaching(salon));
-  const wholesalerId = { $in: [...inRange.values()].map(({ _id }) => _id) };
+  const reaching = wholesalersReaching(salon);
+  const inRange = wholesalersById(reaching);
+  const wholesalerId = { $in: reaching.map(({ _id }) => _id) };
   const offers = await Offer.find({ wholesalerId, active: true, ...filter }).lean();
   return offers.flatMap(offer => {
     const wholesaler = inRange.get(String(offer.wholesalerId));
@@ -81,6 +89,6 @@ export async function browseSummary(salon) {
   return {
     wholesalerCount: wholesalers.length,
     productCount: listings.length,
-    categoryIds: [...new Set(listings.map(listing => listing.categoryId))],
+    categoryIds: categoryIdsOf(listings),
   };
 }
