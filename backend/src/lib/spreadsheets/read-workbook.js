@@ -7,7 +7,14 @@ import { MAX_SHEET_ROWS, tooManyRows, tooMuchInside, unreadable } from './refusa
 
 const MAX_EXPANDED_BYTES = 50 * 1024 * 1024;
 const MAX_PARTS = 2000;
-const OPTIONS = { dense: true, cellNF: true, cellHTML: false, sheetStubs: true, raw: true };
+const OPTIONS = {
+  dense: true,
+  cellNF: true,
+  cellHTML: false,
+  cellText: false,
+  sheetStubs: true,
+  raw: true,
+};
 
 XLSX.set_cptable(codePages);
 
@@ -29,22 +36,26 @@ async function inflated(bytes) {
   return XLSX.CFB.write(copy, { fileType: 'zip', type: 'buffer' });
 }
 
-function readNumber({ v, z: format = 'General', w: text }) {
+const asShown = XLSX.utils.format_cell;
+
+function readNumber(cell) {
+  const { v, z: format = 'General' } = cell;
   // Excel itself keeps 15 digits: the rest is the noise of binary fractions.
   const precise = number => Number(number.toPrecision(15));
-  if (XLSX.SSF.is_date(format)) return { date: text };
+  if (format === 'General') return precise(v);
+  if (XLSX.SSF.is_date(format)) return { date: asShown(cell) };
   const literals = /"[^"]+"|\\./g;
   if (format.replace(literals, '').includes('%')) return `${precise(v * 100)}%`;
   const addsToNumber = /^00+$/.test(format) || literals.test(format);
-  return addsToNumber && text ? { value: precise(v), text: text.trim() } : precise(v);
+  return addsToNumber ? { value: precise(v), text: asShown(cell).trim() } : precise(v);
 }
 
 function readCell(cell) {
-  if (cell?.t === 'e') return cell.w ?? '#N/A';
+  if (cell?.t === 'e') return cell.v === undefined ? '#N/A' : asShown(cell);
   // A formula that no spreadsheet program has worked out yet.
   if (cell?.f && (cell.t === 'z' || cell.v === undefined)) return '#CALC!';
   if (cell?.v === undefined || cell.t === 'z') return null;
-  if (cell.t === 'd') return { date: cell.w };
+  if (cell.t === 'd') return { date: asShown(cell) };
   return cell.t === 'n' ? readNumber(cell) : String(cell.v);
 }
 

@@ -20,5 +20,10 @@ export function writeWorkbook({ name, columns, rows }) {
       row.map((value, index) => writeCell(value, columns[index])),
     ),
   };
-  return XLSX.write(XLSX.utils.book_new(sheet, name), { type: 'buffer', compression: true });
+  // Without a table of shared strings, SheetJS reads its own "&amp;" back as "&".
+  return XLSX.write(XLSX.utils.book_new(sheet, name), {
+    type: 'buffer',
+    bookSST: true,
+    compression: true,
+  });
 }

@@ -55,7 +55,7 @@ export const READERS = {
 
   code(cell, refuse) {
     const text = oneLine(shown(cell)).replace(/^'(?=\d+$)/, '');
-    if (/^\d(\.\d+)?e\+\d+$/i.test(text) || (typeof cell === 'number' && cell >= 1e15)) {
+    if (/^\d(\.\d+)?e\+\d\d$/i.test(text) || (typeof cell === 'number' && cell >= 1e15)) {
       refuse('is a long code that Excel has rounded. Format the column as Text, and retype it.');
     }
     return text;

@@ -27,7 +27,9 @@ const SAME_MEASURE = new Map(
 /** A name and size as they compare, however they are spaced: "60GM" is "60 g". */
 export const nameKey = (...texts) =>
   wordsOf(texts.filter(Boolean).join(' ').replaceAll('+', ' plus ').replaceAll('&', ' and '))
-    .flatMap(word => word.split(/(?<=\d)(?=\p{L})|(?<=\p{L})(?=\d)/u))
+    .join(' ')
+    .replace(/\d(?=[a-z])|[a-z](?=\d)/g, '$& ')
+    .split(' ')
     .map(word => SAME_MEASURE.get(word) ?? word)
     .join(' ');
 

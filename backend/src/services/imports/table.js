@@ -147,7 +147,7 @@ function chooseColumns(kind, headers, rows, chosen) {
 }
 
 function itemRows(rows, band, columns) {
-  const naming = NAMING_FIELDS.filter(field => columns[field]).map(field => columns[field].index);
+  const naming = [...NAMING_FIELDS, 'productId'].flatMap(field => columns[field]?.index ?? []);
   const signature = ({ cells }) => cells.slice(0, 3).map(shown).join('\t');
   const repeatedHeaders = new Set(band.map(signature));
   const isTotalLabel = cell => typeof cell === 'string' && TOTAL.test(cell);
