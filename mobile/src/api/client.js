@@ -50,11 +50,12 @@ const signedOut = () =>
 
 async function exchangeRefreshToken({ refreshToken, userId }) {
   const answer = await send('POST', '/auth/refresh', {
-    body: { refreshToken, ...TOKEN_DELIVERY },
+    body: { refreshToken, userId, ...TOKEN_DELIVERY },
   }).catch(error => (error.isRetryable ? Promise.reject(error) : { refusal: error }));
   if (currentAccountId() !== userId) throw signedOut();
   if (answer.userId === userId) return keepTokens(answer).then(() => answer.token);
-  await (answer.refusal?.details?.deleted ? eraseSession() : expireSession());
+  const isDeleted = answer.refusal?.details?.some(account => account.deleted);
+  await (isDeleted ? eraseSession() : expireSession());
   throw signedOut();
 }
 
