@@ -37,7 +37,7 @@ export async function login(request) {
 export async function refresh(request) {
   const { body, req } = request;
   const refreshToken = body.cookie ? req.cookies[cookieName(req)] : body.refreshToken;
-  return handOver(await refreshSession(String(refreshToken)), request);
+  return handOver(await refreshSession(String(refreshToken), body.userId), request);
 }
 
 export async function logout({ actor, req, res }) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { codeRequest, login, newPassword } from '#domain/schemas/account.js';
+import { id } from '#domain/schemas/fields.js';
 import { me } from '../controllers/account.controller.js';
 import * as auth from '../controllers/auth.controller.js';
 import { ANYONE, EVEN_SUSPENDED, route, SIGNED_IN } from './common.js';
@@ -7,7 +8,7 @@ import { ANYONE, EVEN_SUSPENDED, route, SIGNED_IN } from './common.js';
 const cookie = z.boolean().optional();
 
 const refreshRequest = z
-  .object({ refreshToken: z.string().max(200).optional(), cookie })
+  .object({ refreshToken: z.string().max(200).optional(), userId: id.optional(), cookie })
   .refine(body => body.refreshToken || body.cookie, {
     path: ['refreshToken'],
     message: 'Send the refresh token.',

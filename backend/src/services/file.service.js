@@ -37,7 +37,10 @@ export async function uploadFile(actor, purpose, given) {
     await Upload.create({ _id: key, ownerId: actor.id, purpose, contentType, bytes });
   });
   await Promise.all([storeBytes(key, 'full', full), thumb && storeBytes(key, 'thumb', thumb)]);
-  return key;
+  // A deletion that ran while the bytes were being stored has missed them.
+  const isOwnerGone = await User.exists({ _id: actor.id, deleted: true });
+  if (isOwnerGone) await removeBytes(key);
+  return found(!isOwnerGone && key, 'account');
 }
 
 /** Marks the actor's own uploads as in use, or refuses them as the value of `field`. */

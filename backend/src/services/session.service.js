@@ -5,13 +5,14 @@ import { digest, readToken, signToken } from '../lib/signing.js';
 import { DAY_MS, fromNow } from '../lib/time.js';
 import { insertOnCommit, inTransaction } from '../lib/transaction.js';
 import { RefreshToken, Session } from '../models/session.model.js';
+import { User } from '../models/user.model.js';
 import { actorOfSession } from '../repositories/actor.repository.js';
 
 const TOKEN_SECONDS = 15 * 60;
 const LINK_SECONDS = 5 * 60;
 export const REFRESH_TOKEN_MS = 30 * DAY_MS;
 
-const signedOut = () => new Refusal('unauthenticated', 'Sign in to continue.');
+const signedOut = details => new Refusal('unauthenticated', 'Sign in to continue.', { details });
 
 function issueTokens({ _id: sessionId, userId }, generation) {
   const refreshToken = randomBytes(32).toString('base64url');
@@ -37,7 +38,7 @@ export async function endSessions(filter) {
 
 export const signOut = actor => inTransaction(() => endSessions({ _id: actor.sessionId }));
 
-export async function refreshSession(refreshToken) {
+export async function refreshSession(refreshToken, userId) {
   const tokens = await inTransaction(async () => {
     const used = await RefreshToken.findById(digest(refreshToken)).lean();
     if (!used || used.expiresAt < new Date()) return null;
@@ -49,8 +50,10 @@ export async function refreshSession(refreshToken) {
     );
     return session ? issueTokens(session, generation + 1) : endSessions({ _id: sessionId });
   });
-  if (!tokens) throw signedOut();
-  return tokens;
+  if (tokens) return tokens;
+  // A deleted account's sign-ins are gone, so its device says whose it is, to learn to erase itself.
+  const isDeleted = userId && (await User.exists({ _id: userId, deleted: true }));
+  throw signedOut(isDeleted ? [{ id: userId, deleted: true }] : undefined);
 }
 
 async function actorOf(claims) {
