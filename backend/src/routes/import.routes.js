@@ -30,11 +30,13 @@ export const importRoutes = [
     upload: true,
     body: importForm,
     status: 201,
+    compress: true,
     handle: imports.preview,
   }),
   route('PATCH /imports/:id', 'Preview again, with other columns, defaults or a picked product', {
     who,
     body: importEdit,
+    compress: true,
     handle: imports.revise,
   }),
   route('POST /imports/:id/apply', 'Apply a previewed spreadsheet, wholly or not at all', {

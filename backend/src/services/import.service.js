@@ -124,7 +124,8 @@ export async function applyImport(actor, id, { skipErrors, submit }) {
   return inTransactionFor(actor.business._id, async () => {
     const stored = await findImport(actor, id);
     if (stored.outcome) return stored.outcome;
-    const business = await holdBrand(actor);
+    // Not a wholesaler, whose salons could then place no orders until this commits.
+    const business = actor.role === 'brand' ? await holdBrand(actor) : actor.business;
     await refreshMarket();
     const table = await tableOf(actor, stored.cells.buffer, stored.choices);
     const today = await KINDS[kind].plan({ ...actor, business }, table, stored.choices);
