@@ -1,5 +1,7 @@
+import { shownDistanceKm } from '#domain/distance.js';
 import { PRODUCT_FIELDS } from '#domain/products.js';
 import { browsePage } from '../repositories/browse.repository.js';
+import { wholesalersReaching } from '../repositories/market.repository.js';
 import {
   browseSummary,
   offersSeenBy,
@@ -35,11 +37,16 @@ export async function productOffers({ actor, params, query }) {
   };
 }
 
-export const shelf = async ({ actor, params, query }) =>
-  presentPage(
-    await shelfPage(actor.business, { ...query, wholesalerId: params.id }),
-    presentShopOffer,
-  );
+export async function shelf({ actor, params, query }) {
+  const page = await shelfPage(actor.business, { ...query, wholesalerId: params.id });
+  const wholesaler = wholesalersReaching(actor.business).find(({ id }) => id === params.id);
+  return {
+    ...presentPage(page, presentShopOffer),
+    wholesaler: wholesaler
+      ? { name: wholesaler.name, distanceKm: shownDistanceKm(wholesaler, actor.business) }
+      : null,
+  };
+}
 
 export async function currentOffers({ actor, query }) {
   const items = await offersSeenBy(actor.business, { _id: { $in: query.ids } });

@@ -1,10 +1,24 @@
 import { z } from 'zod';
 import { BROWSE_SORTS } from '#domain/offers.js';
-import { id } from '#domain/schemas/fields.js';
+import { MAX_LINE_QTY, MAX_ORDER_LINES } from '#domain/orders.js';
+import { hasNoRepeats, id, wholeNumber } from '#domain/schemas/fields.js';
+import * as compare from '../controllers/compare.controller.js';
 import * as shopping from '../controllers/shopping.controller.js';
-import { commaList, paging, productFilters, route, SALON as who } from './common.js';
+import * as supply from '../controllers/supply.controller.js';
+import { commaList, paging, productFilters, route, SALON as who, searching } from './common.js';
 
 const sorted = productFilters.extend({ sort: z.enum(BROWSE_SORTS).default('name') });
+
+const wantedLine = z
+  .string()
+  .regex(/^\w+:\d+$/, 'Write each line as productId:qty.')
+  .transform(text => ({ productId: text.split(':')[0], qty: Number(text.split(':')[1]) }))
+  .pipe(z.object({ productId: id, qty: wholeNumber(1, MAX_LINE_QTY) }));
+
+const wantedLines = commaList(wantedLine, MAX_ORDER_LINES).refine(
+  lines => hasNoRepeats(lines.map(line => line.productId)),
+  'The same product is listed twice.',
+);
 
 export const shoppingRoutes = [
   route('GET /browse', 'Products on offer within range', {
@@ -35,5 +49,15 @@ export const shoppingRoutes = [
     who,
     query: sorted,
     handle: shopping.shelf,
+  }),
+  route('GET /wholesalers/:id/compare', 'What `productId:qty` lines would cost from the others', {
+    who,
+    query: paging.extend({ lines: wantedLines }),
+    handle: compare.quotes,
+  }),
+  route('GET /supply', 'What the salon buys, with its last and today’s best price', {
+    who,
+    query: searching,
+    handle: supply.list,
   }),
 ];

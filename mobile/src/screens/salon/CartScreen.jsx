@@ -1,0 +1,151 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { availableLines, canPlace, isUnconfirmed, newCart } from '#domain/carts.js';
+import { formatRupees } from '#domain/money.js';
+import { orderTotals } from '#domain/orders.js';
+import { note } from '#domain/schemas/order.js';
+import { useLiveTerms, usePlaceOrder } from '../../api/carts';
+import { Button, IconButton } from '../../components/Button';
+import { LinkRow, Section } from '../../components/Card';
+import { ConfirmDialog, Dialog } from '../../components/Dialog';
+import { Input } from '../../components/Fields';
+import { Hairline, Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/Toasts';
+import { changeCart, useCart } from '../../storage/carts';
+import { CartFooter } from './CartFooter';
+import { CartLine } from './CartLine';
+import { browseAction } from './CartsScreen';
+
+function Amount({ label, paise, ...look }) {
+  return (
+    <Row between>
+      <Text {...look}>{label}</Text>
+      <Text {...look}>{formatRupees(paise)}</Text>
+    </Row>
+  );
+}
+
+function CartDetails({ cart, navigation }) {
+  const { t } = useTranslation();
+  const { wholesalerId } = cart;
+  const { totalPaise, mrpTotalPaise } = orderTotals(availableLines(cart));
+  return (
+    <>
+      <Section>
+        <LinkRow
+          icon="storefront-outline"
+          title={t('shop.cart.addMore')}
+          onPress={() => navigation.navigate('Shelf', { id: wholesalerId }, { pop: true })}
+        />
+        <LinkRow
+          icon="scale-balance"
+          title={t('shop.cart.compare')}
+          text={t('shop.cart.compareText')}
+          onPress={() => navigation.navigate('Compare', { wholesalerId })}
+        />
+      </Section>
+      <Section>
+        <Input
+          multiline
+          label={t('shop.cart.note')}
+          hint={t('shop.cart.noteHint')}
+          maxLength={note.maxLength}
+          value={cart.note}
+          onChangeText={text => changeCart(wholesalerId, now => ({ ...now, note: text }))}
+        />
+      </Section>
+      <Section title={t('shop.cart.summary')}>
+        <Amount label={t('shop.cart.mrpTotal')} paise={mrpTotalPaise} />
+        <Amount label={t('shop.cart.saving')} paise={mrpTotalPaise - totalPaise} tone="green" />
+        <Hairline />
+        <Amount label={t('shop.cart.total')} paise={totalPaise} variant="heading" />
+        <Text variant="caption">{t('shop.cart.payment', { name: cart.wholesalerName })}</Text>
+      </Section>
+    </>
+  );
+}
+
+function DiscardButton({ cart }) {
+  const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
+  const label = t('shop.cart.discard');
+  return (
+    <>
+      <IconButton icon="trash-can-outline" label={label} onPress={() => setIsAsking(true)} />
+      {isAsking && (
+        <ConfirmDialog
+          danger
+          title={t('shop.cart.discardTitle')}
+          text={t(isUnconfirmed(cart) ? 'shop.cart.discardUnconfirmed' : 'shop.cart.discardText')}
+          confirmLabel={label}
+          onConfirm={() => changeCart(cart.wholesalerId, () => newCart(cart.wholesalerId))}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function Cart({ wholesalerId, navigation }) {
+  const { t } = useTranslation();
+  const cart = useCart(wholesalerId);
+  const recheck = useLiveTerms([cart]);
+  const placing = usePlaceOrder(wholesalerId);
+  const isKept = cart.lines.length > 0 || isUnconfirmed(cart);
+
+  // Once the lines or the notice explain a refusal, its own message would only linger.
+  const isExplained = placing.isError && !canPlace(cart);
+  const { reset } = placing;
+  useEffect(() => {
+    if (isExplained) reset();
+  }, [isExplained, reset]);
+
+  const showOrder = ({ id }) => navigation.replace('OrderDetail', { id });
+  function onSuccess({ order, isEarlier }) {
+    if (isEarlier) return;
+    toast.success(t('shop.cart.placed', { number: order.number }));
+    showOrder(order);
+  }
+  const place = () => placing.mutate(undefined, { onSuccess, onError: () => recheck() });
+  const earlier = placing.data?.isEarlier && placing.data.order;
+
+  return (
+    <Screen
+      refresh
+      title={t('shop.cart.title')}
+      subtitle={cart.wholesalerName}
+      actions={isKept && <DiscardButton cart={cart} />}
+      footer={isKept ? <CartFooter cart={cart} placing={placing} onPlace={place} /> : null}
+    >
+      {cart.lines.map(line => (
+        <CartLine key={line.offerId} {...{ wholesalerId, line }} />
+      ))}
+      {cart.lines.length > 0 ? (
+        <CartDetails {...{ cart, navigation }} />
+      ) : (
+        <EmptyState
+          icon="cart-outline"
+          title={t('shop.cart.empty')}
+          action={browseAction(t, navigation)}
+        />
+      )}
+      {earlier ? (
+        <Dialog
+          title={t('shop.cart.earlier')}
+          onClose={reset}
+          footer={<Button label={t('shop.cart.viewOrder')} onPress={() => showOrder(earlier)} />}
+        >
+          <Text>{t('shop.cart.earlierText', { number: earlier.number })}</Text>
+        </Dialog>
+      ) : null}
+    </Screen>
+  );
+}
+
+export function CartScreen({ route, navigation }) {
+  const { wholesalerId } = route.params;
+  return <Cart key={wholesalerId} {...{ wholesalerId, navigation }} />;
+}
