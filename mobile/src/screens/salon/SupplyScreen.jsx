@@ -4,17 +4,16 @@ import { qtyToBuy } from '#domain/carts.js';
 import { formatRupees } from '#domain/money.js';
 import { useOrdersOnTheirWay, useSupply } from '../../api/shopping';
 import { Button, IconButton } from '../../components/Button';
-import { Card, Tappable } from '../../components/Card';
+import { Card, LinkRow, Tappable } from '../../components/Card';
 import { Hairline, Row } from '../../components/Layout';
 import { ListControls, PagedList } from '../../components/PagedList';
-import { Pill } from '../../components/Pill';
+import { Pill, StatusPill } from '../../components/Pill';
 import { ProductSummary } from '../../components/Product';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../i18n/dates';
 import { goToTab } from '../../navigation/goToTab';
-import { OrderCard } from '../orders/OrderCard';
 import { BuyRow } from './BuyRow';
 import { browseAction } from './CartsScreen';
 
@@ -40,13 +39,19 @@ function OnItsWay({ navigation }) {
           onPress={() => goToTab(navigation, 'Orders')}
         />
       </Row>
-      {orders.items.map(order => (
-        <OrderCard
-          key={order.id}
-          item={order}
-          onPress={() => navigation.navigate('OrderDetail', { id: order.id })}
-        />
-      ))}
+      <Card>
+        {orders.items.map(order => (
+          <LinkRow
+            key={order.id}
+            icon="truck-outline"
+            title={order.wholesalerName}
+            text={`${order.number} · ${formatRupees(order.totalPaise)}`}
+            onPress={() => navigation.navigate('OrderDetail', { id: order.id })}
+          >
+            <StatusPill status={order.status} />
+          </LinkRow>
+        ))}
+      </Card>
     </>
   );
 }
