@@ -1,5 +1,8 @@
 export const PRODUCT_STATUSES = ['draft', 'pending', 'approved', 'rejected'];
 
+/** What a list can ask for. The last is approved products whose revision was turned down. */
+export const PRODUCT_STATUS_FILTERS = [...PRODUCT_STATUSES, 'revision_rejected'];
+
 export const PRODUCT_FIELDS = [
   'name',
   'categoryId',
@@ -18,11 +21,18 @@ const hasStatus =
   product =>
     statuses.includes(product.status);
 
-const awaitsReview = product => product.status === 'pending' || Boolean(product.pendingRevision);
+export const awaitsReview = product =>
+  product.status === 'pending' || Boolean(product.pendingRevision);
+
+const hasRevision = product => Boolean(product.pendingRevision || product.rejectedRevision);
 
 export const PRODUCT_ACTIONS = {
   submit: { by: 'brand', when: hasStatus('draft', 'rejected') },
   withdraw: { by: 'brand', when: hasStatus('pending', 'approved') },
+  'discard-revision': {
+    by: 'brand',
+    when: product => product.status === 'approved' && hasRevision(product),
+  },
   approve: { by: 'admin', when: awaitsReview },
   reject: { by: 'admin', when: awaitsReview, needsReason: true },
   'take-down': { by: 'admin', when: hasStatus('approved'), needsReason: true },
@@ -46,5 +56,11 @@ export function missingForReview(product) {
   const missing = Object.entries(NEEDED_FOR_REVIEW).filter(([field]) => !product[field]);
   return missing.length > 0 ? Object.fromEntries(missing) : null;
 }
+
+/** To a tenth of a percent, with the same rounding for a rise and a cut. */
+export const mrpChangePct = (fromPaise, toPaise) =>
+  (Math.sign(toPaise - fromPaise) *
+    Math.round((Math.abs(toPaise - fromPaise) * 1000) / fromPaise)) /
+  10;
 
 export const skuKey = sku => sku.trim().toLowerCase();

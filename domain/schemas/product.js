@@ -16,7 +16,10 @@ export const newProduct = z.object({
   images: fileKeys(MAX_IMAGES, 'images').optional(),
 });
 
-export const productEdit = newProduct.partial().extend({ version });
+/** With `submit`, a draft or a rejected product goes for review in the same step. */
+export const productSave = newProduct.extend({ submit: z.boolean().optional() });
+
+export const productEdit = productSave.partial().extend({ version });
 
 export const bulkProductAction = z
   .object({

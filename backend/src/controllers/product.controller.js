@@ -1,5 +1,10 @@
 import { PRODUCT_FIELDS } from '#domain/products.js';
-import { productPage, withOfferCounts } from '../repositories/product.repository.js';
+import {
+  lastApprovedOf,
+  productPage,
+  productSelection,
+  withOfferCounts,
+} from '../repositories/product.repository.js';
 import {
   brandPage,
   cataloguePage,
@@ -43,9 +48,20 @@ export async function list({ actor, query }) {
   return { ...page, items: await presentProducts(page.items) };
 }
 
+export const selection = async ({ actor, query }) =>
+  presentPage(await productSelection({ ...query, ...productsOf(actor) }), product =>
+    present(product, ['version', 'waitingSince', 'pendingRevision']),
+  );
+
 export async function show({ actor, params }) {
-  if (['brand', 'admin'].includes(actor.role))
-    return presentProduct(await findProduct(actor, params.id));
+  if (['brand', 'admin'].includes(actor.role)) {
+    const product = await findProduct(actor, params.id);
+    const earlier = await lastApprovedOf(product);
+    return {
+      ...(await presentProduct(product)),
+      lastApproved: earlier && present(earlier, PRODUCT_FIELDS),
+    };
+  }
   const listing = await findVisibleListing(params.id);
   if (actor.role === 'salon') return presentListing(listing);
   return presentListing((await withOwnOffers(actor.business._id, [listing]))[0]);
@@ -55,7 +71,8 @@ export const counts = ({ actor }) => productCounts(actor.business._id);
 
 export const brands = ({ actor, query }) => brandPage(actor, query);
 
-export const create = async ({ actor, body }) => presentProduct(await createProduct(actor, body));
+export const create = async ({ actor, body, headers }) =>
+  presentProduct(await createProduct(actor, body, headers['idempotency-key']));
 
 export const edit = async ({ actor, params, body }) =>
   presentProduct(await editProduct(actor, params.id, body));

@@ -1,4 +1,4 @@
-import { skuKey } from '#domain/products.js';
+import { MAX_BULK_ITEMS, skuKey } from '#domain/products.js';
 import { searchWords, sortName } from '#domain/search.js';
 import { IS_DATE } from '../models/define.js';
 import { Listing } from '../models/listing.model.js';
@@ -15,12 +15,19 @@ export const productIndexFields = product => ({
   skuKeys: [...new Set(liveAndWaiting(product, 'sku').map(skuKey))],
   categoryIds: [...new Set(liveAndWaiting(product, 'categoryId').map(String))],
   sortName: sortName(product.name, product.unit),
-  searchWords: searchWords(product.name, product.brandName, product.unit, product.sku),
+  searchWords: searchWords(
+    product.brandName,
+    ...['name', 'unit', 'sku'].flatMap(field => liveAndWaiting(product, field)),
+  ),
 });
 
-/** An approved product with a waiting revision is both approved and pending. */
-export const statusFilter = status =>
-  status === 'pending' ? { waitingSince: IS_DATE } : { status };
+const FILTER_OF_STATUS = {
+  // An approved product with a waiting revision is both approved and pending.
+  pending: { waitingSince: IS_DATE },
+  revision_rejected: { status: 'approved', rejectedRevision: { $ne: null } },
+};
+
+export const statusFilter = status => FILTER_OF_STATUS[status] ?? { status };
 
 export async function productPage({ q, status, brandId, categoryId, ...paging }) {
   const categoryIds = categoryId && { $in: await categoryWithChildren(categoryId) };
@@ -28,6 +35,18 @@ export async function productPage({ q, status, brandId, categoryId, ...paging })
   const sort = status === 'pending' ? { waitingSince: 1 } : { sortName: 1 };
   return findPage(Product, filter, { sort, ...paging });
 }
+
+/** As many of a list's products as one bulk action takes, with just enough of each to send it. */
+export const productSelection = filters =>
+  productPage({
+    ...filters,
+    limit: MAX_BULK_ITEMS,
+    select: 'version sortName waitingSince pendingRevision.mrpPaise',
+  });
+
+/** For a product that was live once: what buyers last saw of it. */
+export const lastApprovedOf = product =>
+  product.approvedAt && product.status !== 'approved' ? Listing.findById(product._id).lean() : null;
 
 /** Adds to each product the number of wholesalers who have it on offer. */
 export async function withOfferCounts(products) {

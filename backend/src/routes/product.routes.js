@@ -1,15 +1,16 @@
 import { z } from 'zod';
-import { PRODUCT_ACTIONS, PRODUCT_STATUSES } from '#domain/products.js';
+import { PRODUCT_ACTIONS, PRODUCT_STATUS_FILTERS } from '#domain/products.js';
 import { adminDecision, versioned } from '#domain/schemas/fields.js';
-import { bulkProductAction, newProduct, productEdit } from '#domain/schemas/product.js';
+import { bulkProductAction, productEdit, productSave } from '#domain/schemas/product.js';
 import * as products from '../controllers/product.controller.js';
-import { BRAND, productFilters, route, searching } from './common.js';
+import { BRAND, idempotent, productFilters, route, searching } from './common.js';
 
-const status = z.enum(PRODUCT_STATUSES).optional();
+const status = z.enum(PRODUCT_STATUS_FILTERS).optional();
 
 const SUMMARIES = {
   submit: 'Submit a product for review',
   withdraw: 'Take a product back to draft',
+  'discard-revision': 'Drop a waiting or rejected revision, and keep the live product',
   approve: 'Approve a product or its revision',
   reject: 'Reject a product or its revision',
   'take-down': 'Take down a live product',
@@ -25,6 +26,11 @@ export const productRoutes = [
     who: BRAND,
     handle: products.counts,
   }),
+  route('GET /products/selection', 'The ids and versions of a list, for one bulk action', {
+    who: ['brand', 'admin'],
+    query: productFilters.omit({ limit: true }).extend({ status }),
+    handle: products.selection,
+  }),
   route('GET /products/:id', 'One product', {
     who: ['brand', 'wholesaler', 'salon', 'admin'],
     handle: products.show,
@@ -34,9 +40,10 @@ export const productRoutes = [
     query: searching.extend({ status }),
     handle: products.brands,
   }),
-  route('POST /products', 'Create a draft', {
+  route('POST /products', 'Create a draft, or with `submit` a pending product', {
     who: BRAND,
-    body: newProduct,
+    headers: idempotent.partial(),
+    body: productSave,
     status: 201,
     handle: products.create,
   }),

@@ -1,4 +1,4 @@
-import { PRODUCT_STATUSES } from '#domain/products.js';
+import { PRODUCT_STATUS_FILTERS } from '#domain/products.js';
 import { searchMatcher } from '#domain/search.js';
 import { batched } from '../lib/batched.js';
 import { byId } from '../lib/database.js';
@@ -53,7 +53,7 @@ export async function cataloguePage(wholesalerId, query) {
 }
 
 export async function productCounts(brandId) {
-  const counts = PRODUCT_STATUSES.map(async status => [
+  const counts = PRODUCT_STATUS_FILTERS.map(async status => [
     status,
     await Product.countDocuments({ brandId, ...statusFilter(status) }),
   ]);

@@ -40,24 +40,25 @@ async function tellWholesalersOfNewMrps(repriced) {
   }
 }
 
-/** Puts just-approved products before buyers, unless their brand is suspended. */
+/** Puts just-approved products before buyers, unless their brand is suspended or deleted. */
 export async function publishListings(products) {
   const marketRevision = await nextMarketRevision();
   const ids = products.map(product => product._id);
   const earlier = byId(await Listing.find({ _id: { $in: ids } }, 'mrpPaise run').lean());
   const brandIds = { $in: products.map(product => product.brandId) };
-  const suspended = byId(await Business.find({ _id: brandIds, suspended: true }, '_id').lean());
+  const brands = byId(await Business.find({ _id: brandIds }, 'suspended deleted').lean());
 
   const listings = products.map(product => {
     const { mrpPaise = product.mrpPaise, run = 0 } = earlier.get(String(product._id)) ?? {};
-    const visible = !suspended.has(String(product.brandId));
+    const { suspended, deleted } = brands.get(String(product.brandId));
+    const visible = !suspended && !deleted;
     return {
       ...pick(product, ['_id', 'brandId', 'brandName', 'version', 'updatedAt', ...PRODUCT_FIELDS]),
       ...(mrpPaise !== product.mrpPaise && {
         previousMrpPaise: mrpPaise,
         mrpChangedAt: new Date(),
       }),
-      ...(!visible && { hiddenBecause: 'brand_suspended' }),
+      ...(!visible && { hiddenBecause: deleted ? 'brand_deleted' : 'brand_suspended' }),
       visible,
       run,
       marketRevision,

@@ -1,5 +1,11 @@
 import { amendRevision, changedFields, withRevision } from '#domain/changes.js';
-import { canDeleteProduct, missingForReview, skuKey } from '#domain/products.js';
+import {
+  awaitsReview,
+  canDeleteProduct,
+  missingForReview,
+  PRODUCT_ACTIONS,
+  skuKey,
+} from '#domain/products.js';
 import { newId } from '../lib/database.js';
 import { found, invalid, Refusal, requireVersion } from '../lib/errors.js';
 import { inTransactionFor } from '../lib/transaction.js';
@@ -9,6 +15,7 @@ import { productIndexFields } from '../repositories/product.repository.js';
 import { audit } from './audit.service.js';
 import { holdLeafCategories } from './category.service.js';
 import { attachFiles } from './file.service.js';
+import { onceForKey } from './idempotency.service.js';
 import { announceQueuesOnCommit } from './queue.service.js';
 
 export const productsOf = actor => (actor.role === 'admin' ? {} : { brandId: actor.business._id });
@@ -44,6 +51,13 @@ export function requireReadyForReview(product) {
   if (missing) throw invalid(missing);
 }
 
+export const NOTHING_REJECTED = { rejectionReason: null, rejectedRevision: null };
+
+export function submittedProduct(product) {
+  requireReadyForReview(product);
+  return { ...product, ...NOTHING_REJECTED, status: 'pending' };
+}
+
 /** The product after an edit, or null if nothing changes. An approved one gains a revision. */
 export function editedProduct(product, values) {
   const isApproved = product.status === 'approved';
@@ -62,7 +76,7 @@ export function editedProduct(product, values) {
 export async function saveProducts(products) {
   const now = new Date();
   const saved = products.map(product => {
-    const isWaiting = product.status === 'pending' || product.pendingRevision;
+    const isWaiting = awaitsReview(product);
     if (isWaiting || product.waitingSince) announceQueuesOnCommit();
     return {
       ...product,
@@ -80,27 +94,34 @@ export async function saveProducts(products) {
 
 async function requireFreeSku({ _id, brandId }, sku) {
   const other =
-    sku && (await Product.findOne({ brandId, skuKeys: skuKey(sku), _id: { $ne: _id } }));
+    sku &&
+    (await Product.findOne({ brandId, skuKeys: skuKey(sku), _id: { $ne: _id } }, 'name').lean());
   if (other) {
     const message = `“${other.name}” already has this SKU.`;
     throw new Refusal('duplicate', message, { fields: { sku: message } });
   }
 }
 
-async function saveEdit(actor, product, values, action) {
+async function saveEdit(actor, product, { submit, ...values }, action) {
   const edited = editedProduct(product, values);
-  if (!edited) return product;
-  await requireFreeSku(product, values.sku);
-  if (values.categoryId) await holdLeafCategories([values.categoryId]);
-  await attachFiles(actor, values.images, 'image', 'images');
-  audit(actor, action, product._id);
-  const [saved] = await saveProducts([edited]);
+  const submits = submit && PRODUCT_ACTIONS.submit.when(product);
+  if (!edited && !submits) return product;
+  if (edited) {
+    await requireFreeSku(product, values.sku);
+    if (values.categoryId) await holdLeafCategories([values.categoryId]);
+    await attachFiles(actor, values.images, 'image', 'images');
+    audit(actor, action, product._id);
+  }
+  if (submits) audit(actor, 'product.submit', product._id);
+  const [saved] = await saveProducts([submits ? submittedProduct(edited ?? product) : edited]);
   return saved;
 }
 
-export const createProduct = (actor, values) =>
-  inTransactionFor(actor.business._id, async () =>
-    saveEdit(actor, blankDraft(await holdBrand(actor)), values, 'product.create'),
+export const createProduct = (actor, values, key) =>
+  onceForKey(
+    { actor, key, request: ['product', values], businessId: actor.business._id },
+    async () => saveEdit(actor, blankDraft(await holdBrand(actor)), values, 'product.create'),
+    id => findProduct(actor, id),
   );
 
 export const editProduct = (actor, id, { version, ...values }) =>
