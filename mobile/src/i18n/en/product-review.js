@@ -1,0 +1,65 @@
+export const queue = {
+  title: 'Products',
+  search: 'Search name, brand or SKU',
+  views: { pending: 'Waiting', approved: 'Live' },
+  oldestFirst: 'Longest wait first',
+  choose: 'Choose a product to review',
+  allBrands: 'Show all brands',
+  none: {
+    pending: 'No products are waiting',
+    pending_brand: 'Nothing from this brand is waiting',
+    approved: 'No products are live yet',
+    approved_brand: 'This brand has no live products',
+  },
+  approve: 'Approve {{count}}',
+  reject: 'Reject {{count}}',
+  approveTitle_one: 'Approve 1 product?',
+  approveTitle_other: 'Approve {{count}} products?',
+  approveText: 'Wholesalers see them at once. Any that changed after you selected it is left out.',
+  repriced_one: '1 of them changes a live MRP, which reprices its offers.',
+  repriced_other: '{{count}} of them change a live MRP, which reprices their offers.',
+  rejectTitle_one: 'Reject 1 product?',
+  rejectTitle_other: 'Reject {{count}} products?',
+};
+
+export const review = {
+  title: 'Product review',
+  new: 'New',
+  resubmitted: 'Was live before',
+  revision: 'Revision',
+  noImages: 'No images',
+  changes: 'What changes',
+  lastApproved: 'Last approved',
+  proposed: 'Proposed',
+  onceApproved: 'Once approved',
+  reprices_one: 'Approving reprices 1 wholesaler’s offer, at the same discount.',
+  reprices_other: 'Approving reprices {{count}} wholesalers’ offers, at the same discounts.',
+  rejected: { rejected: 'Rejected', approved: 'Its last revision was rejected' },
+  approve: 'Approve',
+  reject: 'Reject',
+  'take-down': 'Take down',
+  reasonTitle: {
+    reject: 'Reject this product?',
+    reject_revision: 'Reject this revision?',
+    'take-down': 'Take this product down?',
+  },
+  reasonText: {
+    reject: 'The brand sees your reason and can submit again. A live version stays on sale.',
+    'take-down':
+      'It leaves the catalogue at once, and every offer on it is turned off. The brand sees your reason.',
+  },
+  suggestions: {
+    reject: [
+      'Images are unclear',
+      'Wrong category',
+      'MRP differs from the pack',
+      'Claims need proof',
+    ],
+    'take-down': ['Product was recalled', 'Reported as counterfeit', 'MRP differs from the pack'],
+  },
+  done: {
+    approve: 'Approved: {{name}}',
+    reject: 'Rejected: {{name}}',
+    'take-down': 'Taken down: {{name}}',
+  },
+};

@@ -1,0 +1,129 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { MAX_IMAGES, PICTURE_SIDE } from '#domain/files.js';
+import { Button, IconButton } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { Field } from '../../components/Fields';
+import { Row, Stack } from '../../components/Layout';
+import { ProductPicture } from '../../components/Product';
+import { Text } from '../../components/Text';
+import { HAS_CAMERA, pickPhotos } from '../../device/pickers';
+import { colors, corners } from '../../theme';
+
+const SIDE = 52;
+
+function StoredImage({ images, index, onChange }) {
+  const { t } = useTranslation();
+  const image = images[index];
+  const number = index + 1;
+  const others = images.filter(other => other !== image);
+  const moveTo = place => onChange([...others.slice(0, place), image, ...others.slice(place)]);
+  return (
+    <Row gap="none">
+      <Row grow>
+        <ProductPicture image={image} side={SIDE} />
+        <Text variant="label">
+          {index === 0 ? t('products.images.cover') : t('products.images.numbered', { number })}
+        </Text>
+      </Row>
+      <IconButton
+        icon="arrow-up"
+        label={t('products.images.up', { number })}
+        disabled={index === 0}
+        onPress={() => moveTo(index - 1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={t('products.images.down', { number })}
+        disabled={number === images.length}
+        onPress={() => moveTo(index + 1)}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        color={colors.rose}
+        label={t('products.images.remove', { number })}
+        onPress={() => onChange(others)}
+      />
+    </Row>
+  );
+}
+
+function Upload({ upload, retry, discard }) {
+  const { t } = useTranslation();
+  const { file, progress, error } = upload;
+  return (
+    <Row>
+      <Image
+        aria-hidden
+        source={file.previewUri ? { uri: file.previewUri } : undefined}
+        style={styles.preview}
+      />
+      <Stack gap="xs" grow>
+        <Text variant="label" lines={1}>
+          {file.name}
+        </Text>
+        {error ? (
+          <Text variant="caption" tone="rose" role="alert">
+            {error.message}
+          </Text>
+        ) : (
+          <Stack>
+            <ProgressBar
+              progress={progress}
+              aria-label={t('products.images.uploading', { name: file.name })}
+            />
+          </Stack>
+        )}
+      </Stack>
+      {error?.isRetryable && (
+        <IconButton icon="refresh" writes label={t('common.retry')} onPress={() => retry(upload)} />
+      )}
+      <IconButton
+        icon="close"
+        label={t('products.images.cancel', { name: file.name })}
+        onPress={() => discard(upload)}
+      />
+    </Row>
+  );
+}
+
+/** `uploader` is the `useUploads` that fills `images`. */
+export function ProductImages({ images, error, uploader, onChange }) {
+  const { t } = useTranslation();
+  const { uploads, add, retry, discard } = uploader;
+  const room = MAX_IMAGES - images.length - uploads.length;
+  const addButton = (icon, label, options) => (
+    <Button
+      grow
+      writes
+      look="secondary"
+      {...{ icon, label }}
+      onPress={() => add(pickPhotos({ side: PICTURE_SIDE.image, ...options }))}
+    />
+  );
+  const count = t('products.images.count', { count: images.length, max: MAX_IMAGES });
+  return (
+    <Section title={t('products.fields.images')} action={<Text variant="caption">{count}</Text>}>
+      {images.map((image, index) => (
+        <StoredImage key={image} {...{ images, index, onChange }} />
+      ))}
+      {uploads.map(upload => (
+        <Upload key={upload.id} {...{ upload, retry, discard }} />
+      ))}
+      <Field error={error} hint={t('products.images.hint')}>
+        {room > 0 && (
+          <Row wrap>
+            {addButton('image-plus-outline', t('products.images.add'), { limit: room })}
+            {HAS_CAMERA &&
+              addButton('camera-outline', t('products.images.camera'), { camera: true })}
+          </Row>
+        )}
+      </Field>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: SIDE, height: SIDE, borderRadius: corners.sm, backgroundColor: colors.well },
+});

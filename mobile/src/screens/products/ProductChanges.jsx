@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { changedFields, pick } from '#domain/changes.js';
+import { formatRupees } from '#domain/money.js';
+import { mrpChangePct, PRODUCT_FIELDS } from '#domain/products.js';
+import { useCategories } from '../../api/filters';
+import { Changes } from '../../components/Changes';
+import { Row } from '../../components/Layout';
+import { Pill } from '../../components/Pill';
+import { ProductPicture } from '../../components/Product';
+
+/** The names of the fields in which two versions of a product differ. */
+export const differingFields = (before, after) =>
+  Object.keys(changedFields(before, pick(after, PRODUCT_FIELDS)) ?? {});
+
+export function MrpChangePill({ fromPaise, toPaise }) {
+  const { t } = useTranslation();
+  if (!fromPaise || !toPaise || fromPaise === toPaise) return null;
+  const pct = Math.abs(mrpChangePct(fromPaise, toPaise)) || '<0.1';
+  return toPaise > fromPaise ? (
+    <Pill tone="rose" label={t('products.mrpUp', { pct })} />
+  ) : (
+    <Pill tone="teal" label={t('products.mrpDown', { pct })} />
+  );
+}
+
+const thumbnails = images => (
+  <Row wrap gap="xs">
+    {images.map(image => (
+      <ProductPicture key={image} image={image} side={52} />
+    ))}
+  </Row>
+);
+
+/** Two versions of a product side by side, in just the fields where they differ. */
+export function ProductChanges({ before, after, ...labels }) {
+  const { t } = useTranslation();
+  const categories = useCategories().data?.byId;
+  const show = {
+    categoryId: id => categories?.[id]?.path ?? t('products.formerCategory'),
+    mrpPaise: formatRupees,
+    images: images => images.length > 0 && thumbnails(images),
+  };
+  const shown = (field, value) => (value && (show[field] ?? String)(value)) || '';
+  const rows = differingFields(before, after).map(field => ({
+    label: t(`products.fields.${field}`),
+    before: shown(field, before[field]),
+    after: shown(field, after[field]),
+    note: field === 'mrpPaise' && (
+      <MrpChangePill fromPaise={before.mrpPaise} toPaise={after.mrpPaise} />
+    ),
+  }));
+  return <Changes rows={rows} {...labels} />;
+}
