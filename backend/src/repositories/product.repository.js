@@ -1,5 +1,6 @@
 import { MAX_BULK_ITEMS, skuKey } from '#domain/products.js';
 import { searchWords, sortName } from '#domain/search.js';
+import { byId } from '../lib/database.js';
 import { IS_DATE } from '../models/define.js';
 import { Listing } from '../models/listing.model.js';
 import { Offer } from '../models/offer.model.js';
@@ -51,17 +52,19 @@ export const lastApprovedOf = product =>
 /** Adds to each product the number of wholesalers who have it on offer. */
 export async function withOfferCounts(products) {
   const ids = products.filter(({ status }) => status === 'approved').map(({ _id }) => _id);
-  const listings = ids.length ? await Listing.find({ _id: { $in: ids } }, 'run').lean() : [];
-  const counts = listings.length
-    ? await Offer.aggregate([
-        {
-          $match: { $or: listings.map(({ _id, run }) => ({ productId: _id, active: true, run })) },
-        },
-        { $group: { _id: '$productId', count: { $sum: 1 } } },
-      ])
-    : [];
+  if (ids.length === 0) return products.map(product => ({ ...product, offerCount: 0 }));
+  const [listings, groups] = await Promise.all([
+    Listing.find({ _id: { $in: ids } }, 'run')
+      .lean()
+      .then(byId),
+    Offer.aggregate([
+      { $match: { productId: { $in: ids }, active: true } },
+      { $group: { _id: { productId: '$productId', run: '$run' }, count: { $sum: 1 } } },
+    ]),
+  ]);
+  const counts = new Map(groups.map(({ _id, count }) => [`${_id.productId} ${_id.run}`, count]));
   return products.map(product => ({
     ...product,
-    offerCount: counts.find(({ _id }) => _id.equals(product._id))?.count ?? 0,
+    offerCount: counts.get(`${product._id} ${listings.get(String(product._id))?.run}`) ?? 0,
   }));
 }
