@@ -1,4 +1,5 @@
 import { adminDecision } from '#domain/schemas/fields.js';
+import { packingSlip } from '../lib/packing-slip.js';
 import { checked } from '../middlewares/validation.middleware.js';
 import { orderCounts, orderPage } from '../repositories/order.repository.js';
 import { linesWithOffers } from '../services/order-lines.service.js';
@@ -41,6 +42,13 @@ export const counts = ({ actor }) => orderCounts(actor);
 
 export const show = async ({ actor, params }) =>
   presentTo(actor, await findOrder(actor, params.id));
+
+export async function slip({ actor, params, res }) {
+  const order = await findOrder(actor, params.id);
+  const bytes = await packingSlip(order);
+  res.set('Content-Disposition', `inline; filename="packing-slip-${order.number}.pdf"`);
+  res.type('pdf').send(bytes);
+}
 
 export const place = async ({ actor, body, headers }) =>
   presentOrder(await placeOrder(actor, body, headers['idempotency-key']));

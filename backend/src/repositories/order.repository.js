@@ -22,6 +22,9 @@ function selection({ attention, problem }) {
 export function orderPage(actor, query) {
   const { status, q, salonId, wholesalerId, view, cursor, limit } = query;
   const { filter, sort } = selection(query);
+  // A common word matches orders nationwide, so a party's own are the shorter way through.
+  const hint =
+    q && actor.role !== 'admin' ? { [`${actor.role}Id`]: 1, createdAt: -1, _id: -1 } : undefined;
   return findPage(
     Order,
     {
@@ -32,7 +35,7 @@ export function orderPage(actor, query) {
       ...searchFilter(q),
       ...ordersOf(actor),
     },
-    { sort, select: view === 'summary' ? SUMMARY : '-searchWords', cursor, limit },
+    { sort, select: view === 'summary' ? SUMMARY : '-searchWords', cursor, limit, hint },
   );
 }
 

@@ -47,6 +47,11 @@ export const orderRoutes = [
     handle: orders.counts,
   }),
   route('GET /orders/:id', 'One order', { who: ORDER_READERS, handle: orders.show }),
+  route('GET /orders/:id/slip.pdf', 'An order’s packing slip', {
+    who: ['salon', 'wholesaler'],
+    download: 'application/pdf',
+    handle: orders.slip,
+  }),
   actionRoute('edit', 'Edit a placed order', orderEdit, 'PATCH /orders/:id'),
   actionRoute('accept', 'Accept an order and reserve its stock'),
   actionRoute('reject', 'Reject an order', withReason),

@@ -29,7 +29,8 @@ export default {
   },
   emptyHint: {
     salon: 'Fill a cart and place it, then follow the order here.',
-    wholesaler: 'An order appears under New as soon as a salon places it, and moves along these tabs.',
+    wholesaler:
+      'An order appears under New as soon as a salon places it, and moves along these tabs.',
     admin: 'Search finds any order by its number, salon or wholesaler.',
   },
   flags: {
@@ -44,7 +45,8 @@ export default {
   products_other: '{{count}} products',
   saving: '{{amount}} below MRP',
   lines: 'Products',
-  linesNotSaved: 'The rest of this order is not saved on your device. It loads once you are online.',
+  linesNotSaved:
+    'The rest of this order is not saved on your device. It loads once you are online.',
   note: 'Delivery note',
   slip: 'Packing slip',
   inStock: '{{stock}} in stock',
@@ -162,8 +164,10 @@ export default {
     belowMinimum: 'The minimum quantity is {{minQty}}.',
     aboveMaximum: 'The most that one order can hold is {{max}}.',
     unavailable: 'This is no longer offered. Set it to 0.',
-    noMore: 'This is no longer offered, so you can keep at most the {{placedQty}} that you ordered.',
-    repriced: 'Above {{placedQty}}, the whole line takes today’s price of {{price}}. It was {{placedPrice}}.',
+    noMore:
+      'This is no longer offered, so you can keep at most the {{placedQty}} that you ordered.',
+    repriced:
+      'Above {{placedQty}}, the whole line takes today’s price of {{price}}. It was {{placedPrice}}.',
     overStock: 'The wholesaler has {{stock}} in stock.',
     closed: 'This order has been {{status}}, so it can no longer be edited.',
     empty: 'Keep at least one product, or go back and cancel the order.',

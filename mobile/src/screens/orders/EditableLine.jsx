@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
 import { lineTotalPaise, MAX_LINE_QTY } from '#domain/orders.js';
-import { useList } from '../../api/hooks';
+import { useShelf } from '../../api/shopping';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
@@ -67,7 +67,7 @@ function ShelfRow({ item, draft }) {
 export function AddProductsDialog({ order, draft, onClose }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
-  const shelf = useList(`/wholesalers/${order.wholesalerId}/shelf`, { q });
+  const shelf = useShelf(order.wholesalerId, { q });
   return (
     <Dialog
       list

@@ -47,7 +47,12 @@ function WholeOrder({ order, role }) {
   return (
     <>
       {order.note ? (
-        <Notice tone="neutral" icon="note-text-outline" title={t('orders.note')} text={order.note} />
+        <Notice
+          tone="neutral"
+          icon="note-text-outline"
+          title={t('orders.note')}
+          text={order.note}
+        />
       ) : null}
       <OrderLines order={order}>{role !== 'admin' && <SlipButton order={order} />}</OrderLines>
       {PARTIES_SHOWN_TO[role]?.map(side => (
@@ -73,7 +78,9 @@ export function OrderDetail({ id }) {
     <Screen
       refresh
       title={order ? t('orders.title', { number: order.number }) : t('orders.untitled')}
-      footer={order && hasFooter(order, role, actions) && <OrderFooter {...{ order, role, actions }} />}
+      footer={
+        order && hasFooter(order, role, actions) && <OrderFooter {...{ order, role, actions }} />
+      }
     >
       {isWhole && <StaleNotice query={query} />}
       {order ? (
@@ -88,8 +95,10 @@ export function OrderDetail({ id }) {
           <OrderNotices order={order} role={role} />
           <WholeOrder order={order} role={role} />
         </>
+      ) : order && !isOnline ? (
+        <Notice icon="wifi-off" text={t('orders.linesNotSaved')} />
       ) : (
-        order && !isOnline ? <Notice icon="wifi-off" text={t('orders.linesNotSaved')} /> : <MissingData query={query} />
+        <MissingData query={query} />
       )}
       {actions.asking && <ActionDialog {...{ order, role, actions }} />}
     </Screen>

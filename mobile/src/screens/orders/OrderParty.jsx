@@ -19,7 +19,10 @@ export function OrderParty({ order, side }) {
     <Pill label={t('orders.away', { km: shownDistanceKm(salon, wholesaler) })} />
   );
   const call = () => openUrl(`tel:${phone}`).catch(() => toast.error(t('orders.cannotCall')));
-  const details = [[contactName, phone].filter(Boolean).join(' · '), [address, pincode].filter(Boolean).join(', ')];
+  const details = [
+    [contactName, phone].filter(Boolean).join(' · '),
+    [address, pincode].filter(Boolean).join(', '),
+  ];
 
   return (
     <Section title={t(`orders.party.${side}`)} action={distance}>
@@ -37,7 +40,12 @@ export function OrderParty({ order, side }) {
         ) : null}
       </Stack>
       {phone ? (
-        <Button look="secondary" icon="phone-outline" label={t(`orders.call.${side}`)} onPress={call} />
+        <Button
+          look="secondary"
+          icon="phone-outline"
+          label={t(`orders.call.${side}`)}
+          onPress={call}
+        />
       ) : null}
     </Section>
   );
