@@ -36,7 +36,14 @@ test('200 simultaneous accepts against a stock of 10 sell exactly 10', async () 
 
 // Written out again from the specification, so that a slip in ORDER_ACTIONS shows.
 const MOVES = {
-  placed: ['wholesaler accept', 'wholesaler reject', 'wholesaler request-edit', 'salon edit', 'salon cancel', 'admin cancel'],
+  placed: [
+    'wholesaler accept',
+    'wholesaler reject',
+    'wholesaler request-edit',
+    'salon edit',
+    'salon cancel',
+    'admin cancel',
+  ],
   accepted: ['wholesaler dispatch', 'admin cancel'],
   dispatched: ['wholesaler deliver', 'admin deliver', 'admin cancel', 'salon report-problem'],
   delivered: ['salon receive', 'salon report-problem'],
@@ -60,7 +67,10 @@ const step = fc.oneof(
   { weight: 1, arbitrary: fc.record({ discountPct: fc.constantFrom(0, 18.5, 42.5) }) },
   { weight: 1, arbitrary: fc.record({ delta: fc.constantFrom(-3, 4) }) },
   // Two moves on one order are sent at once, as a race.
-  { weight: 9, arbitrary: fc.record({ on: choice, moves: fc.array(move, { minLength: 1, maxLength: 2 }) }) },
+  {
+    weight: 9,
+    arbitrary: fc.record({ on: choice, moves: fc.array(move, { minLength: 1, maxLength: 2 }) }),
+  },
 );
 
 async function play(steps, seen) {
@@ -76,10 +86,18 @@ async function play(steps, seen) {
     const options = { onward: allowed.slice(0, 1), allowed, any: ALL_MOVES }[kind];
     const chosen = options[pick % options.length] ?? ALL_MOVES[pick % ALL_MOVES.length];
     const [role, action] = chosen.split(' ');
-    const lines = linesOf(wanted).map(([{ id, unitPricePaise }, qty]) => ({ offerId: id, qty, unitPricePaise }));
+    const lines = linesOf(wanted).map(([{ id, unitPricePaise }, qty]) => ({
+      offerId: id,
+      qty,
+      unitPricePaise,
+    }));
     try {
       entry.order = await (action === 'edit'
-        ? salon.patch(`/orders/${order.id}`, { version: order.version, lines, note: `${order.version}` })
+        ? salon.patch(`/orders/${order.id}`, {
+            version: order.version,
+            lines,
+            note: `${order.version}`,
+          })
         : actOnOrder(users[role], order, action, { reason }));
     } catch (error) {
       const expected = allowed.includes(chosen) ? 'insufficient_stock' : 'invalid_transition';
@@ -115,20 +133,33 @@ async function assertConsistent({ salon, offers, played, added, stocks }) {
   for (const [index, order] of orders.reverse().entries()) {
     const { actions } = played[index];
     const statuses = actions.flatMap(action => STATUS_AFTER[action] ?? []);
-    assert.deepEqual(order.history.map(entry => entry.status), statuses);
+    assert.deepEqual(
+      order.history.map(entry => entry.status),
+      statuses,
+    );
     assert.deepEqual([order.status, order.version], [statuses.at(-1), actions.length]);
     assert.deepEqual(
       (await auditOf(admin, order)).map(entry => entry.action),
       actions.map(action => `order.${action}`),
     );
-    assert.equal(order.totalPaise, sum(order.lines, line => line.qty * line.unitPricePaise));
-    assert.equal(order.mrpTotalPaise, sum(order.lines, line => line.qty * line.mrpPaise));
+    assert.equal(
+      order.totalPaise,
+      sum(order.lines, line => line.qty * line.unitPricePaise),
+    );
+    assert.equal(
+      order.mrpTotalPaise,
+      sum(order.lines, line => line.qty * line.mrpPaise),
+    );
   }
   const sold = orders
-    .filter(({ status, history }) => status === 'accepted' || history.some(entry => entry.status === 'dispatched'))
+    .filter(
+      ({ status, history }) =>
+        status === 'accepted' || history.some(entry => entry.status === 'dispatched'),
+    )
     .flatMap(order => order.lines);
   const expected = offers.map(
-    ({ id }, index) => STOCK + added[index] - sum(sold, line => (line.offerId === id ? line.qty : 0)),
+    ({ id }, index) =>
+      STOCK + added[index] - sum(sold, line => (line.offerId === id ? line.qty : 0)),
   );
   assert.deepEqual(await stocks(), expected);
   assert.ok(expected.every(stock => stock >= 0));
@@ -142,6 +173,16 @@ test('random actions by all roles keep stock, totals, history and audit consiste
     ),
     { seed: 20_270_106, numRuns: 8, endOnFailure: true },
   );
-  const wanted = ['accepted: admin cancel', 'delivered: salon receive', 'placed: salon edit', 'insufficient_stock', 'invalid_transition', 'version_conflict'];
-  assert.deepEqual(wanted.filter(outcome => !seen.has(outcome)), []);
+  const wanted = [
+    'accepted: admin cancel',
+    'delivered: salon receive',
+    'placed: salon edit',
+    'insufficient_stock',
+    'invalid_transition',
+    'version_conflict',
+  ];
+  assert.deepEqual(
+    wanted.filter(outcome => !seen.has(outcome)),
+    [],
+  );
 });

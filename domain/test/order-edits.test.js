@@ -25,12 +25,17 @@ test('an edited line shows the price and the fault that the server would give', 
 
 test('a suggestion can be taken only if it changes something and leaves something', () => {
   const [noA, noB] = ['a', 'b'].map(offerId => ({ offerId, qty: 0 }));
-  assert.deepEqual(suggestedLines(suggesting({ offerId: 'a', qty: 2 }, noB)), [{ ...placed, qty: 2 }]);
+  assert.deepEqual(suggestedLines(suggesting({ offerId: 'a', qty: 2 }, noB)), [
+    { ...placed, qty: 2 },
+  ]);
   assert.equal(suggestedLines(suggesting()), null);
   assert.equal(suggestedLines(suggesting(noA, noB)), null);
 });
 
 test('a new order has waited too long after a day, and a closed one never', () => {
   const late = (status, hours) => isWaitingTooLong({ status, statusAt: 0 }, hours * 3_600_000);
-  assert.deepEqual([late('placed', 23.9), late('placed', 24), late('received', 999)], [false, true, false]);
+  assert.deepEqual(
+    [late('placed', 23.9), late('placed', 24), late('received', 999)],
+    [false, true, false],
+  );
 });
