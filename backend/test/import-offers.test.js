@@ -41,14 +41,27 @@ test('a doubtful row is never guessed', async () => {
     'SKU,Name,Discount',
     '101,,5',
     '00731,Tail Comb,5',
+    '101,Honey Wax 1 kg,5',
     '731,,5',
     ',Crème Colour 4.2 60 g,5',
     `${draft.sku},,5`,
   ]);
   assert.deepEqual(
     rows.map(row => [row.action, row.candidates.map(({ id }) => id)]),
-    [[wax.id, scrub.id], [peroxide.id], [peroxide.id], [], []].map(ids => ['error', ids]),
+    [[wax.id, scrub.id], [peroxide.id], [wax.id, scrub.id], [peroxide.id], [], []].map(ids => [
+      'error',
+      ids,
+    ]),
   );
+});
+
+test('a hidden product’s SKU never falls to another brand that shares it', async () => {
+  const wholesaler = await newWholesaler();
+  const theirs = await product(kesh, 'TWIN', 'Hair Spray', '', 100);
+  await product(rupa, 'TWIN', 'Face Mist', '', 100);
+  await market.offer(wholesaler, theirs);
+  await act(kesh, '/products', theirs, 'withdraw');
+  assert.equal((await preview(wholesaler, ['SKU,Discount', 'TWIN,5'])).counts.error, 1);
 });
 
 test('a picked product is remembered for that wholesaler alone, until it is forgotten', async () => {

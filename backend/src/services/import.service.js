@@ -35,11 +35,14 @@ const findImport = async (actor, id, fields) =>
 const tableOf = async (actor, cells, choices) =>
   findTable(kindOf(actor), await unpackSheets(cells), choices);
 
-async function preview(actor, table, choices) {
-  const kind = kindOf(actor);
-  if (choices.categoryId && !(await leafCategories()).some(({ id }) => id === choices.categoryId)) {
+async function requireLeaf({ categoryId }) {
+  if (categoryId && !(await leafCategories()).some(({ id }) => id === categoryId)) {
     throw invalid({ categoryId: 'Choose a category that has no subcategories.' });
   }
+}
+
+async function preview(actor, table, choices) {
+  const kind = kindOf(actor);
   await refreshMarket();
   const rows = await KINDS[kind].plan(actor, table, choices);
   const previewed = rows.map(row => row.target ?? null);
@@ -53,6 +56,7 @@ async function holdOwner(actor) {
 }
 
 export async function previewImport(actor, { fileName, bytes }, choices) {
+  await requireLeaf(choices);
   const cells = await readSpreadsheet(bytes);
   const shown = await preview(actor, await tableOf(actor, cells, choices), choices);
   const [_id, ownerId, { previewed }] = [newId(), actor.id, shown];
@@ -90,6 +94,7 @@ export async function revisePreview(actor, id, { match, ...changes }) {
   const stored = await findImport(actor, id, '-previewed');
   if (stored.outcome)
     throw new Refusal('invalid_transition', 'This file has been applied already.');
+  await requireLeaf(changes);
   // Another sheet has other columns.
   const earlier = changes.sheet ? {} : stored.choices.columns;
   const choices = { ...stored.choices, ...changes, columns: { ...earlier, ...changes.columns } };

@@ -7,6 +7,8 @@ import { readDelimited } from './read-delimited.js';
 import { MAX_SHEET_ROWS, tooManyRows, tooMuchInside, unreadable } from './refusals.js';
 
 const MAX_CHARACTERS = 20_000_000;
+// Longer than any field, so a cell that is cut to it is still refused.
+const EXCEL_CELL_LENGTH = 32_767;
 const MAX_COLUMNS = 200;
 const MAX_PACKED_BYTES = 12 * 1024 * 1024;
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -38,7 +40,8 @@ async function sheetsIn(bytes) {
   return [{ name: '', isText: true, rows: readDelimited(text) }];
 }
 
-const tidy = cell => (typeof cell === 'string' ? cell.trim() || null : (cell ?? null));
+const tidy = cell =>
+  typeof cell === 'string' ? cell.trim().slice(0, EXCEL_CELL_LENGTH) || null : (cell ?? null);
 
 function filledRows(rows) {
   const filled = [];

@@ -114,6 +114,8 @@ export function readCell(cell, reader, header) {
       return undefined;
     }
   }
+  if (!TEXT_READERS.includes(reader) && shown(cell).length > 50)
+    refuse('is too long for this column.');
   const value = reader(cell, refuse);
   return value === '' ? undefined : value;
 }

@@ -33,11 +33,15 @@ export function identityOf(row) {
   return { ...identity, key };
 }
 
-const longWords = key => key.split(' ').filter(word => /^\D{3}/.test(word));
+// Stock books cut words short, so only their first three letters are compared.
+const stemsOf = key => new Set(key.match(/(?<=^| )[^\d ]{3}/g));
 
-const overlaps = (a, b) =>
-  a === b ||
-  longWords(a).some(word => longWords(b).some(other => other.slice(0, 3) === word.slice(0, 3)));
+/** How much of the shorter of two names is in the other, from 0 to 1. */
+function likeness(a, b) {
+  if (a === b) return 1;
+  const [fewer, more] = [a, b].map(stemsOf).sort((x, y) => x.size - y.size);
+  return [...fewer].filter(stem => more.has(stem)).length / (fewer.size || 1);
+}
 
 const pickOne = (message, candidates = []) =>
   new RowFault(message, {
@@ -60,7 +64,8 @@ const pickOne = (message, candidates = []) =>
  * products count only where the wholesaler has an offer on them, as their exports do.
  */
 export async function listingMatcher(ownerId, isOffered) {
-  const listings = listingsByName().filter(listing => listing.visible || isOffered(listing));
+  const isInReach = listing => listing.visible || isOffered(listing);
+  const listings = listingsByName().filter(isInReach);
   await mapInTurns(listings, keysOf);
   const withSku = await indexBy(listings, ({ sku }) => [skuKey(sku)]);
   const withBareSku = await indexBy(listings, ({ sku }) => [withoutZeros(skuKey(sku))]);
@@ -71,27 +76,26 @@ export async function listingMatcher(ownerId, isOffered) {
   return row => {
     const { sku, names, brand, key } = identityOf(row);
     const picked = picks.size > 0 && listingOf(picks.get(key()));
-    if (picked?.visible) return { listing: picked, isPicked: true };
+    if (picked && isInReach(picked)) return { listing: picked, isPicked: true };
 
     const coded = withSku(sku);
     const named = [...new Set(names.flatMap(withName))];
-    const isSameBrand = listing => !brand || overlaps(brand, keysOf(listing).brand);
-    // A wholesaler's own item code can be some other product's SKU by chance.
-    const agrees = listing =>
-      named.length > 0
-        ? named.includes(listing)
-        : isSameBrand(listing) && (!names[0] || overlaps(names[0], keysOf(listing).name));
-    const agreeing = coded.filter(agrees);
-    const rival = coded.find(listing => names[0] && overlaps(names[0], keysOf(listing).name));
-    if (agreeing.length === 0 && rival && named.length > 0) {
+    const isSameBrand = listing => !brand || likeness(brand, keysOf(listing).brand) > 0;
+    // A wholesaler's own item code can be another product's SKU by chance, a short number above all.
+    const isNamedAlike = listing =>
+      !names[0] || likeness(names[0], keysOf(listing).name) > (/^\d{1,5}$/.test(sku) ? 0.5 : 0);
+    const agreeing = coded.filter(listing =>
+      named.length > 0 ? named.includes(listing) : isSameBrand(listing) && isNamedAlike(listing),
+    );
+    if (agreeing.length === 0 && named.length > 0 && coded.some(isNamedAlike)) {
       throw pickOne('Its SKU and its name belong to different products.', [...coded, ...named]);
     }
+    const exportedId = row.read('productId');
     const matches = narrow(
       agreeing.length > 0 ? agreeing : named.filter(isSameBrand),
-      listing => listing.id === row.read('productId'),
+      listing => listing.id === exportedId,
       listing => keysOf(listing).brand === brand,
       isSameBrand,
-      listing => listing.visible,
     );
     if (matches.length === 1) return { listing: matches[0] };
     if (matches.length > 1) throw pickOne(`${matches.length} products match this row.`, matches);

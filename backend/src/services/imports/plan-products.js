@@ -89,9 +89,10 @@ async function productFinder(brandId, table) {
   }
 
   function byName({ name, unit }, row) {
+    const exportedId = row.read('productId');
     const matches = narrow(
       withName?.(nameKey(name, unit)) ?? [],
-      product => String(product._id) === row.read('productId'),
+      product => String(product._id) === exportedId,
       product => !product.skuKeys.some(key => skusInFile.has(key)),
     );
     if (matches.length > 1) {

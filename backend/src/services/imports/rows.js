@@ -4,6 +4,8 @@ import { wordsOf } from '#domain/search.js';
 import { Refusal } from '../../lib/errors.js';
 import { quoted, readCell, READERS, RowFault, shown } from './cells.js';
 
+const TURN_MS = 10;
+
 const READER_OF_FIELD = {
   name: READERS.text,
   sku: READERS.code,
@@ -39,8 +41,12 @@ export const withoutZeros = sku => sku.replace(/^0+(?=\d+$)/, '');
 /** Like `map`, but a long list gives way to other users' requests as it goes. */
 export async function mapInTurns(items, each) {
   const results = [];
+  let turnEnds = performance.now() + TURN_MS;
   for (const [index, item] of items.entries()) {
-    if (index % 250 === 249) await otherRequestsTurn();
+    if (performance.now() > turnEnds) {
+      await otherRequestsTurn();
+      turnEnds = performance.now() + TURN_MS;
+    }
     results.push(each(item, index));
   }
   return results;

@@ -110,8 +110,9 @@ export default {
     button_one: 'Apply {{count}} row',
     button_other: 'Apply {{count}} rows',
     nothing: 'Nothing to change',
+    allFaulty: 'No row can be applied yet',
     checking: 'Checking each row again',
-    saving: 'Saved {{done}} of {{total}}',
+    saving: 'Saving: {{done}} of {{total}} rows done',
   },
   result: {
     title: 'Import applied',

@@ -49,6 +49,12 @@ export function ApplyBar({ preview: { id, counts, rows }, apply, revise }) {
   const onError = error => error.code === 'invalid' && revise.mutate({});
   const send = () => apply.mutate({ skipErrors, submit }, { onError });
 
+  function buttonText() {
+    if (revise.isPending) return 'preview.updating';
+    if (count > 0) return 'apply.button';
+    return counts.error > 0 && counts.unchanged === 0 ? 'apply.allFaulty' : 'apply.nothing';
+  }
+
   if (apply.isPending) return <Applying id={id} />;
   return (
     <>
@@ -77,11 +83,7 @@ export function ApplyBar({ preview: { id, counts, rows }, apply, revise }) {
         writes
         busy={revise.isPending}
         disabled={!revise.isPending && (count === 0 || (counts.error > 0 && !skipErrors))}
-        label={
-          revise.isPending
-            ? t('spreadsheets.preview.updating')
-            : t(count > 0 ? 'spreadsheets.apply.button' : 'spreadsheets.apply.nothing', { count })
-        }
+        label={t(`spreadsheets.${buttonText()}`, { count })}
         onPress={send}
       />
     </>

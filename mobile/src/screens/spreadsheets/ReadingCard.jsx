@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { importChoices } from '#domain/schemas/import.js';
 import { useCategories } from '../../api/filters';
 import { Button } from '../../components/Button';
@@ -106,9 +107,13 @@ export function ReadingCard({ preview, revise }) {
         {shownFields(kind)
           .filter(field => columns[field])
           .map(field => (
-            <Row key={field} between top gap="lg">
-              <Text variant="caption">{t(`spreadsheets.fields.${field}`)}</Text>
-              <Text variant="label">{columns[field]}</Text>
+            <Row key={field} top>
+              <Text variant="caption" style={styles.field}>
+                {t(`spreadsheets.fields.${field}`)}
+              </Text>
+              <Text variant="label" grow>
+                {columns[field]}
+              </Text>
             </Row>
           ))}
       </Stack>
@@ -124,3 +129,5 @@ export function ReadingCard({ preview, revise }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ field: { width: 104 } });
