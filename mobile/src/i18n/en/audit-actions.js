@@ -30,6 +30,7 @@ export default {
     reject: action('Product rejected', 'rejected {{target}}', 'rejected changes to {{target}}'),
     'take-down': action('Product taken down', 'took down {{target}}'),
     withdraw: action('Product withdrawn', 'withdrew {{target}}'),
+    'discard-revision': action('Changes discarded', 'discarded the changes to {{target}}'),
     delete: action('Draft deleted', 'deleted {{target}}'),
   },
   offer: {
