@@ -78,11 +78,11 @@ export const priceListsOf = batched(async groups => {
 const PRELOAD_STEP = 5;
 
 /** Spares the first salon in each city a slow load, in steps small enough not to hold up requests. */
-export async function preloadPriceLists(signal) {
+export async function preloadPriceLists() {
   await refreshMarket();
-  const waiting = allWholesalers();
+  const waiting = allWholesalers().filter(({ id }) => !lists.has(id));
   const hasRoom = () => lists.calculatedSize < MAX_OFFERS_IN_MEMORY / 2;
-  while (waiting.length > 0 && hasRoom() && !signal.aborted) {
+  while (waiting.length > 0 && hasRoom()) {
     await priceListsOf(waiting.splice(0, PRELOAD_STEP));
   }
 }
