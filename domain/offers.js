@@ -14,3 +14,6 @@ export const isOfferActive = (offer, listing) =>
 /** Turned off by its product being hidden, and free to go back on. */
 export const canTurnBackOn = (offer, listing) =>
   offer.active && listing.visible && offer.run !== listing.run;
+
+/** The MRP has changed since the wholesaler last set or confirmed the discount. */
+export const isRepriced = (offer, listing) => listing.mrpChangedAt > offer.pricedAt;

@@ -1,5 +1,5 @@
 import { unitPricePaise } from '#domain/money.js';
-import { isLowStock, isOfferActive } from '#domain/offers.js';
+import { isLowStock, isOfferActive, isRepriced } from '#domain/offers.js';
 import { inventoryCounts, inventoryPage, stockHistory } from '../services/inventory.service.js';
 import {
   adjustStock,
@@ -24,7 +24,6 @@ export const listingSummary = ({ name, brandName, unit, sku, images, mrpPaise })
 function presentOffer({ listing, ...offer }) {
   const active = isOfferActive(offer, listing);
   const isOffByProduct = !active && (offer.active || !listing.visible);
-  const isRepriced = listing.mrpChangedAt > offer.pricedAt;
   return {
     ...present(offer, [
       'wholesalerId',
@@ -41,7 +40,7 @@ function presentOffer({ listing, ...offer }) {
     active,
     inactiveReason: isOffByProduct ? listing.hiddenBecause : null,
     productVisible: listing.visible,
-    mrpChange: isRepriced
+    mrpChange: isRepriced(offer, listing)
       ? { fromPaise: listing.previousMrpPaise, at: listing.mrpChangedAt }
       : null,
   };

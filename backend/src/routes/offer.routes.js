@@ -1,3 +1,4 @@
+import { id } from '#domain/schemas/fields.js';
 import { newOffer, newOffers, offerEdit, stockAdjustment } from '#domain/schemas/offer.js';
 import * as offers from '../controllers/offer.controller.js';
 import { flag, idempotent, paging, productFilters, route, WHOLESALER as who } from './common.js';
@@ -5,10 +6,15 @@ import { flag, idempotent, paging, productFilters, route, WHOLESALER as who } fr
 export const offerRoutes = [
   route('GET /offers', 'A wholesaler’s inventory', {
     who,
-    query: productFilters.extend({ lowStock: flag, active: flag }),
+    query: productFilters.extend({
+      productId: id.optional(),
+      lowStock: flag,
+      active: flag,
+      repriced: flag,
+    }),
     handle: offers.list,
   }),
-  route('GET /offers/counts', 'How many offers are low, off or ready to go back on', {
+  route('GET /offers/counts', 'How many offers are low, off, repriced or ready to go back on', {
     who,
     handle: offers.counts,
   }),

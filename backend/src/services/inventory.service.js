@@ -1,15 +1,22 @@
-import { canTurnBackOn, isLowStock, isOfferActive } from '#domain/offers.js';
+import { canTurnBackOn, isLowStock, isOfferActive, isRepriced } from '#domain/offers.js';
 import { byId } from '../lib/database.js';
 import { Offer, StockMovement } from '../models/offer.model.js';
-import { listingFilter, listingOf, refreshMarket } from '../repositories/market.repository.js';
-import { findPage, mapPage, pageInMemory } from '../repositories/paging.js';
+import { listingFilter } from '../repositories/listing-search.repository.js';
+import { listingOf, refreshMarket } from '../repositories/market.repository.js';
+import { findPage, mapPage, pageInMemory, withoutUnset } from '../repositories/paging.js';
 import { findOffer } from './offer.service.js';
 
+const STATES = {
+  lowStock: isLowStock,
+  active: offer => isOfferActive(offer, offer.listing),
+  repriced: offer => isRepriced(offer, offer.listing),
+};
+
 /** Just enough of each of a wholesaler's offers to filter and order them by their product. */
-async function outlinesOf(wholesalerId) {
+async function outlinesOf(wholesalerId, productId) {
   const offers = await Offer.find(
-    { wholesalerId },
-    '-_id productId stock minQty active run',
+    withoutUnset({ wholesalerId, productId }),
+    '-_id productId stock minQty active run pricedAt',
   ).lean();
   await refreshMarket();
   return offers.map(offer => Object.assign(offer, { listing: listingOf(offer.productId) }));
@@ -18,11 +25,9 @@ async function outlinesOf(wholesalerId) {
 export async function inventoryPage(actor, query) {
   const wholesalerId = actor.business._id;
   const isWanted = await listingFilter(query);
-  const wanted = (await outlinesOf(wholesalerId)).filter(
-    offer =>
-      isWanted(offer.listing) &&
-      (!query.lowStock || isLowStock(offer)) &&
-      (query.active === undefined || query.active === isOfferActive(offer, offer.listing)),
+  const asked = Object.keys(STATES).filter(state => query[state] !== undefined);
+  const wanted = (await outlinesOf(wholesalerId, query.productId)).filter(
+    offer => isWanted(offer.listing) && asked.every(state => STATES[state](offer) === query[state]),
   );
   const page = pageInMemory(wanted, offer => [offer.listing.sortKey], query);
   const productId = { $in: page.items.map(offer => offer.productId) };
@@ -35,7 +40,8 @@ export async function inventoryCounts(actor) {
   return {
     all: offers.length,
     lowStock: offers.filter(isLowStock).length,
-    inactive: offers.filter(offer => !isOfferActive(offer, offer.listing)).length,
+    inactive: offers.filter(offer => !STATES.active(offer)).length,
+    repriced: offers.filter(STATES.repriced).length,
     canTurnBackOn: offers.filter(offer => canTurnBackOn(offer, offer.listing)).length,
   };
 }

@@ -1,5 +1,5 @@
 import { changedFields, pick } from '#domain/changes.js';
-import { canTurnBackOn, MAX_STOCK } from '#domain/offers.js';
+import { canTurnBackOn, isRepriced, MAX_STOCK } from '#domain/offers.js';
 import { byId, newId } from '../lib/database.js';
 import { found, invalid, Refusal, requireVersion } from '../lib/errors.js';
 import { announceOffersOnCommit } from '../lib/realtime.js';
@@ -114,9 +114,14 @@ export const editOffer = (actor, id, { version, ...values }) =>
   inTransactionFor(actor.business._id, async () => {
     const offer = await findOffer(actor, id);
     requireVersion(offer, version, 'offer');
-    const changes = offerChanges(offer, values);
-    if (!changes) return offer;
-    audit(actor, 'offer.edit', offer._id, pick(values, Object.keys(changes)));
+    const changes = {
+      ...offerChanges(offer, values),
+      // Sending the same discount after an MRP change confirms it, which clears the notice.
+      ...(isRepriced(offer, offer.listing) && pick(values, ['discountPct'])),
+    };
+    if (Object.keys(changes).length === 0) return offer;
+    const { run, ...terms } = changes;
+    audit(actor, 'offer.edit', offer._id, { ...terms, ...(run !== undefined && { active: true }) });
     return (await saveOffers([{ offer, changes }], { cause: 'edited' }))[0];
   });
 
@@ -126,9 +131,11 @@ export const adjustStock = (actor, id, { delta }, key) =>
     async () => {
       const offer = await findOffer(actor, id);
       const stock = offer.stock + delta;
-      if (stock > MAX_STOCK) throw invalid({ delta: `Stock can be at most ${MAX_STOCK}.` });
+      if (delta > 0 && stock > MAX_STOCK) {
+        throw invalid({ delta: `Stock can be at most ${MAX_STOCK}.` });
+      }
       if (stock < 0) {
-        throw new Refusal('insufficient_stock', `There are only ${offer.stock} in stock.`, {
+        throw new Refusal('insufficient_stock', `Only ${offer.stock} in stock.`, {
           details: [{ offerId: offer._id, stock: offer.stock }],
         });
       }

@@ -1,0 +1,3 @@
+import { useRecord } from './hooks';
+
+export const useSales = days => useRecord('/sales', { days });
