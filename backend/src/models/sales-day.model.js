@@ -1,4 +1,4 @@
-import { defineModel, Mixed, ObjectId } from './define.js';
+import { defineModel, EXPIRES, Mixed, ObjectId } from './define.js';
 
 /**
  * One wholesaler's day, summed from its orders so that a report need not read every line again.
@@ -17,8 +17,5 @@ export const SalesDay = defineModel(
     products: Mixed,
     expiresAt: Date,
   },
-  [
-    [{ wholesalerId: 1, date: 1 }, { unique: true }],
-    [{ expiresAt: 1 }, { expireAfterSeconds: 0 }],
-  ],
+  [[{ wholesalerId: 1, date: 1 }, { unique: true }], EXPIRES],
 );
