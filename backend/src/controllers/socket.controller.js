@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id } from '#domain/schemas/fields.js';
 import { batched } from '../lib/batched.js';
 import { byId } from '../lib/database.js';
+import { Refusal } from '../lib/errors.js';
 import { log } from '../lib/log.js';
 import { OFFERS_CHANGED, rooms } from '../lib/realtime.js';
 import { requireAccess, SIGNED_IN } from '../middlewares/access.middleware.js';
@@ -36,12 +37,15 @@ async function sendOfferUpdates(socket, changedIds) {
   const concerned = socket.watched.filter(offer =>
     [offer._id, offer.productId].some(changed => changedIds.has(String(changed))),
   );
-  const offerIds = concerned.map(offer => String(offer._id));
+  const offerIds = concerned.map(offer => offer._id);
   const current = byId(await offersFor(socket, offerIds));
-  for (const offerId of offerIds) {
-    // An offer that the salon may no longer see gives nothing away.
-    const { stock = 0, discountPct = 0, unitPricePaise } = current.get(offerId) ?? {};
+  for (const watched of concerned) {
+    const offerId = String(watched._id);
     const active = current.has(offerId);
+    // An offer that the salon may no longer see is announced once, and gives nothing away.
+    if (!active && watched.isGone) continue;
+    watched.isGone = !active;
+    const { stock = 0, discountPct = 0, unitPricePaise } = current.get(offerId) ?? {};
     socket.emit('offer:updated', { offerId, stock, discountPct, unitPricePaise, active });
   }
 }
@@ -52,9 +56,10 @@ function tellWatchers(io, ids) {
     ...(io.sockets.adapter.rooms.get(rooms.watching(changed)) ?? []),
   ]);
   for (const socketId of new Set(socketIds)) {
-    sendOfferUpdates(io.sockets.sockets.get(socketId), changedIds).catch(error =>
-      log.error({ error }, 'An offer update could not be sent'),
-    );
+    sendOfferUpdates(io.sockets.sockets.get(socketId), changedIds).catch(error => {
+      // A refusal means that this sign-in has just ended, and its socket with it.
+      if (!(error instanceof Refusal)) log.error({ error }, 'An offer update could not be sent');
+    });
   }
 }
 
@@ -63,6 +68,8 @@ function welcome(socket) {
   socket.join([rooms.user(userId), rooms.session(sessionId)]);
   if (business) socket.join(rooms.business(business._id));
   if (role === 'admin') socket.join(rooms.admins);
+  // A suspension or sign-out during the handshake found no socket in these rooms to end.
+  actorOf(socket, SIGNED_IN).catch(() => socket.disconnect(true));
 
   const expiry = setTimeout(() => socket.disconnect(true), signedInUntil - Date.now());
   socket.on('disconnect', () => clearTimeout(expiry));

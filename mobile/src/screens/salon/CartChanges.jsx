@@ -9,6 +9,9 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { changeCart } from '../../storage/carts';
 
+// The notice is pinned to the foot, so anything longer is read in a dialog.
+const SHORT_NAME = 60;
+
 function describeChanges(t, line) {
   const sentences = unseenChanges(line).map(({ field, from, to }) => {
     const format = field === 'unitPricePaise' ? formatRupees : String;
@@ -29,14 +32,14 @@ export function CartChanges({ cart }) {
     changeCart(cart.wholesalerId, withChangesSeen);
   }
   const seen = { label: t('shop.changes.seen'), onPress: markSeen };
-  if (lines.length === 1) {
+  if (lines.length === 1 && lines[0].name.length <= SHORT_NAME) {
     return (
       <Notice tone="amber" title={lines[0].name} text={describeChanges(t, lines[0])}>
         <Button look="secondary" {...seen} />
       </Notice>
     );
   }
-  const title = t('shop.changes.title', { changed: lines.length });
+  const title = t('shop.changes.title', { count: lines.length });
   return (
     <>
       <Notice tone="amber" title={title}>

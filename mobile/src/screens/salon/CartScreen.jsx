@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { availableLines, canPlace, isUnconfirmed, newCart } from '#domain/carts.js';
+import { availableLines, canPlace, isUnconfirmed, isWorthKeeping, newCart } from '#domain/carts.js';
 import { formatRupees } from '#domain/money.js';
 import { orderTotals } from '#domain/orders.js';
 import { note } from '#domain/schemas/order.js';
 import { useLiveTerms, usePlaceOrder } from '../../api/carts';
 import { Button, IconButton } from '../../components/Button';
-import { LinkRow, Section } from '../../components/Card';
+import { Section } from '../../components/Card';
+import { Chip, ChipRow } from '../../components/Chips';
 import { ConfirmDialog, Dialog } from '../../components/Dialog';
 import { Input } from '../../components/Fields';
 import { Hairline, Row } from '../../components/Layout';
@@ -28,25 +29,30 @@ function Amount({ label, paise, ...look }) {
   );
 }
 
-function CartDetails({ cart, navigation }) {
+function CartLinks({ wholesalerId, navigation }) {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      <Chip
+        icon="plus"
+        label={t('shop.cart.addMore')}
+        onPress={() => navigation.navigate('Shelf', { id: wholesalerId }, { pop: true })}
+      />
+      <Chip
+        icon="scale-balance"
+        label={t('shop.cart.compare')}
+        onPress={() => navigation.navigate('Compare', { wholesalerId })}
+      />
+    </ChipRow>
+  );
+}
+
+function CartDetails({ cart }) {
   const { t } = useTranslation();
   const { wholesalerId } = cart;
   const { totalPaise, mrpTotalPaise } = orderTotals(availableLines(cart));
   return (
     <>
-      <Section>
-        <LinkRow
-          icon="storefront-outline"
-          title={t('shop.cart.addMore')}
-          onPress={() => navigation.navigate('Shelf', { id: wholesalerId }, { pop: true })}
-        />
-        <LinkRow
-          icon="scale-balance"
-          title={t('shop.cart.compare')}
-          text={t('shop.cart.compareText')}
-          onPress={() => navigation.navigate('Compare', { wholesalerId })}
-        />
-      </Section>
       <Section>
         <Input
           multiline
@@ -94,7 +100,7 @@ function Cart({ wholesalerId, navigation }) {
   const cart = useCart(wholesalerId);
   const recheck = useLiveTerms([cart]);
   const placing = usePlaceOrder(wholesalerId);
-  const isKept = cart.lines.length > 0 || isUnconfirmed(cart);
+  const isKept = isWorthKeeping(cart);
 
   // Once the lines or the notice explain a refusal, its own message would only linger.
   const isExplained = placing.isError && !canPlace(cart);
@@ -120,11 +126,12 @@ function Cart({ wholesalerId, navigation }) {
       actions={isKept && <DiscardButton cart={cart} />}
       footer={isKept ? <CartFooter cart={cart} placing={placing} onPlace={place} /> : null}
     >
+      {cart.lines.length > 0 && <CartLinks {...{ wholesalerId, navigation }} />}
       {cart.lines.map(line => (
         <CartLine key={line.offerId} {...{ wholesalerId, line }} />
       ))}
       {cart.lines.length > 0 ? (
-        <CartDetails {...{ cart, navigation }} />
+        <CartDetails cart={cart} />
       ) : (
         <EmptyState
           icon="cart-outline"

@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { hasData } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useCarts } from '../../storage/carts';
+import { space } from '../../theme';
 import { BuyRow, OfferTerms } from './BuyRow';
 import { CartBar } from './CartBar';
 
@@ -118,4 +119,6 @@ export function ProductOffersScreen({ route, navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ readMore: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  readMore: { alignSelf: 'flex-start', marginLeft: -space.sm, marginBottom: -space.md },
+});

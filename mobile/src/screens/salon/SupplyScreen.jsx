@@ -14,7 +14,9 @@ import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../i18n/dates';
 import { goToTab } from '../../navigation/goToTab';
+import { useCarts } from '../../storage/carts';
 import { BuyRow } from './BuyRow';
+import { CartBar } from './CartBar';
 import { browseAction } from './CartsScreen';
 
 function Heading({ children }) {
@@ -44,8 +46,8 @@ function OnItsWay({ navigation }) {
           <LinkRow
             key={order.id}
             icon="truck-outline"
-            title={order.wholesalerName}
-            text={`${order.number} · ${formatRupees(order.totalPaise)}`}
+            title={order.number}
+            text={`${order.wholesalerName} · ${formatRupees(order.totalPaise)}`}
             onPress={() => navigation.navigate('OrderDetail', { id: order.id })}
           >
             <StatusPill status={order.status} />
@@ -113,6 +115,7 @@ export function SupplyScreen({ navigation }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const supply = useSupply({ q });
+  const carts = useCarts();
   const header = (
     <>
       <OnItsWay navigation={navigation} />
@@ -127,7 +130,12 @@ export function SupplyScreen({ navigation }) {
     />
   );
   return (
-    <Screen list title={t('tabs.Supply')} actions={exportButton}>
+    <Screen
+      list
+      title={t('tabs.Supply')}
+      actions={exportButton}
+      footer={carts.length > 0 ? <CartBar carts={carts} /> : null}
+    >
       <ListControls>
         <SearchBox label={t('shop.supply.search')} onSearch={setQ} />
       </ListControls>
