@@ -5,7 +5,8 @@ import { DELIVERY_RADIUS_KM } from '../distance.js';
 import { MAX_DOCUMENTS } from '../files.js';
 import { fileKeys, requiredText, version } from './fields.js';
 
-const withoutGaps = text => text.replace(/[\s-]/g, '');
+// Text copied from contacts or a chat brings typographic dashes and invisible direction marks.
+const withoutGaps = text => text.replace(/[\s\u200b-\u2015\u202a-\u202e-]/g, '');
 
 function indianPhone(text) {
   const phone = parsePhoneNumberFromString(text, { defaultCountry: 'IN', extract: false });
@@ -19,8 +20,13 @@ const RADIUS_MESSAGE = `Enter a distance from ${DELIVERY_RADIUS_KM.min} to ${DEL
 
 const degrees = (limit, name) => {
   const message = `Enter a ${name} from -${limit} to ${limit}.`;
-  return z.number(message).min(-limit, message).max(limit, message).nullish();
+  return z.number(message).min(-limit, message).max(limit, message);
 };
+
+export const coordinates = z.object({
+  lat: degrees(90, 'latitude'),
+  lng: degrees(180, 'longitude'),
+});
 
 export const businessFields = z.object({
   type: z.enum(BUSINESS_TYPES, 'Choose brand, wholesaler or salon.'),
@@ -40,8 +46,8 @@ export const businessFields = z.object({
     .string(PINCODE_MESSAGE)
     .overwrite(withoutGaps)
     .regex(/^\d{6}$/, PINCODE_MESSAGE),
-  lat: degrees(90, 'latitude'),
-  lng: degrees(180, 'longitude'),
+  lat: coordinates.shape.lat.nullish(),
+  lng: coordinates.shape.lng.nullish(),
   documents: fileKeys(MAX_DOCUMENTS, 'documents').min(1, 'Attach at least one document.'),
   deliveryRadiusKm: z
     .number(RADIUS_MESSAGE)

@@ -13,9 +13,18 @@ import { audit } from './audit.service.js';
 import { attachFiles } from './file.service.js';
 import { announceQueuesOnCommit } from './queue.service.js';
 
-// A phone is found with or without +91, and by the second half when typed as 98765 43210.
+// A phone is found with +91, 0 or neither, and by the second half when typed as 98765 43210.
 export const businessSearchWords = ({ name, contactName, phone, taxId, pincode }) =>
-  searchWords(name, contactName, taxId, pincode, phone.slice(1), phone.slice(3), phone.slice(-5));
+  searchWords(
+    name,
+    contactName,
+    taxId,
+    pincode,
+    phone.slice(1),
+    `0${phone.slice(3)}`,
+    phone.slice(3),
+    phone.slice(-5),
+  );
 
 async function updateOwner(business) {
   const owner = await User.findOne({ _id: business.ownerId, deleted: { $ne: true } }).lean();
@@ -124,7 +133,9 @@ function ownersChanges(business, given) {
 /** While a move is waiting for review, it is the new place that the admin is correcting. */
 function adminsChanges(business, values) {
   const location = typeof values.lat === 'number' ? pick(values, ['lat', 'lng']) : {};
-  const isMoving = ['lat', 'lng'].some(field => field in (business.pendingRevision ?? {}));
+  const isMoving = ['address', 'pincode', 'lat', 'lng'].some(
+    field => field in (business.pendingRevision ?? {}),
+  );
   return isMoving ? { pendingRevision: amendRevision(business, location) } : location;
 }
 

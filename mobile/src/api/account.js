@@ -20,6 +20,9 @@ export const useSignIn = () =>
     { refreshes: false },
   );
 
+/** Refused as `forbidden` unless this sign-in was by a recent code. */
+export const useSetPassword = () => useWrite(body => api.put('/me/password', body));
+
 /** The device is erased even when the server cannot be told. */
 export async function signOut() {
   await api.post('/auth/logout', {}, { timeoutMs: 4000 }).catch(() => {});

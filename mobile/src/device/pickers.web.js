@@ -1,4 +1,4 @@
-import { PICTURE_SIDE } from '#domain/files.js';
+import { MAX_FILE_BYTES, PICTURE_SIDE } from '#domain/files.js';
 import { colors } from '../theme';
 
 const PICTURES = 'image/jpeg,image/png,image/webp';
@@ -18,7 +18,7 @@ const chooseFiles = attributes =>
   });
 
 function scaleDown(picture, side) {
-  const scale = side / Math.max(picture.width, picture.height);
+  const scale = Math.min(1, side / Math.max(picture.width, picture.height));
   const [width, height] = [picture.width, picture.height].map(length => Math.ceil(length * scale));
   const context = new OffscreenCanvas(width, height).getContext('2d');
   // JPEG has no transparency, which would otherwise turn black.
@@ -32,7 +32,8 @@ function scaleDown(picture, side) {
 async function picked(file, side) {
   // Whatever the browser cannot draw goes as it is, for the server to judge.
   const picture = await createImageBitmap(file).catch(() => null);
-  const isLarge = picture && Math.max(picture.width, picture.height) > side;
+  const isLarge =
+    picture && (Math.max(picture.width, picture.height) > side || file.size > MAX_FILE_BYTES);
   const part = isLarge ? await scaleDown(picture, side) : file;
   return {
     name: file.name,

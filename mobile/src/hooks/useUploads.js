@@ -7,10 +7,12 @@ let lastUploadId = 0;
 
 /**
  * Uploads picked files into a form's list of keys. `uploads` holds those under way or failed, as
- * `{ id, file, progress, error, replaces }`; a finished one leaves it and joins `keys`.
+ * `{ id, file, progress, error, replaces }`; a finished one leaves it and joins `keys`, with
+ * its file's name in `names`.
  */
 export function useUploads({ purpose, keys, onChange }) {
   const [uploads, setUploads] = useState([]);
+  const [names, setNames] = useState({});
   const latest = useRef();
   const discarded = useRef(new Set());
   useLayoutEffect(() => {
@@ -40,6 +42,7 @@ export function useUploads({ purpose, keys, onChange }) {
       const { key } = await uploadFile(upload.file, purpose, progress =>
         update(upload.id, { progress }),
       );
+      setNames(all => ({ ...all, [key]: upload.file.name }));
       if (!discarded.current.has(upload.id)) keep(key, upload.replaces);
       discard(upload);
     } catch (error) {
@@ -55,5 +58,12 @@ export function useUploads({ purpose, keys, onChange }) {
     added.forEach(send);
   }
 
-  return { uploads, add, retry: send, discard, isBusy: uploads.some(upload => !upload.error) };
+  return {
+    uploads,
+    names,
+    add,
+    retry: send,
+    discard,
+    isBusy: uploads.some(upload => !upload.error),
+  };
 }

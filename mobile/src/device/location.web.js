@@ -1,0 +1,3 @@
+import { positionFrom } from './position';
+
+export const findPosition = () => positionFrom(navigator.geolocation);

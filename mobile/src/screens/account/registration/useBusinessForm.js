@@ -1,0 +1,46 @@
+import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { changedFields, pick, withRevision } from '#domain/changes.js';
+import { businessFields, newBusiness } from '#domain/schemas/business.js';
+import { usePincodeCentre } from '../../../api/businesses';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useUploads } from '../../../hooks/useUploads';
+
+const BLANK = {
+  type: '',
+  name: '',
+  contactName: '',
+  phone: '',
+  taxId: '',
+  address: '',
+  pincode: '',
+  lat: null,
+  lng: null,
+  documents: [],
+};
+
+/** A field as the server will store it, or undefined while it is not valid. */
+export const tidied = (field, value) => businessFields.shape[field].safeParse(value).data;
+
+/** The form of a new or an existing `business`, with its uploads and its pincode's `centre`. */
+export function useBusinessForm(business, typedEarlier) {
+  const [saved, setSaved] = useState(() =>
+    business ? pick(withRevision(business), Object.keys(BLANK)) : BLANK,
+  );
+  const form = useSchemaForm(newBusiness, { ...saved, ...typedEarlier });
+  const values = useWatch({ control: form.control });
+  const typedChanges = useMemo(() => changedFields(saved, values), [saved, values]);
+  const setDocuments = keys =>
+    form.setValue('documents', keys, { shouldValidate: keys.length > 0 });
+  const files = useUploads({ purpose: 'document', keys: values.documents, onChange: setDocuments });
+  const centre = usePincodeCentre(tidied('pincode', values.pincode));
+
+  /** Only what was edited is sent, so that a location which an admin has corrected stands. */
+  function changesIn(checked) {
+    const changes = changedFields(saved, checked) ?? {};
+    const hasMoved = ['pincode', 'lat', 'lng'].some(field => field in changes);
+    return { ...changes, ...(hasMoved && pick(checked, ['lat', 'lng'])) };
+  }
+
+  return { form, values, saved, setSaved, typedChanges, changesIn, files, setDocuments, centre };
+}

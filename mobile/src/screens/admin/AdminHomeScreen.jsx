@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useQueueCounts } from '../../api/businesses';
+import { useCategories } from '../../api/filters';
+import { useOrderCounts } from '../../api/orders';
+import { Button } from '../../components/Button';
+import { Card, LinkRow, Section } from '../../components/Card';
+import { Row, Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { goToTab } from '../../navigation/goToTab';
+import { corners, space } from '../../theme';
+import { IconTile } from '../account/RoleIcon';
+
+function QueueTile({ name, icon, count, onPress }) {
+  const { t } = useTranslation();
+  const title = t(`account.home.${name}.title`);
+  return (
+    <Card
+      label={t('common.waitingCount', { name: title, count: count ?? 0 })}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Row between>
+        <IconTile icon={icon} tone={count ? 'accent' : 'neutral'} />
+        <Text variant="hero" tone={count ? 'accent' : 'neutral'}>
+          {count ?? '–'}
+        </Text>
+      </Row>
+      <Stack gap="none">
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption">
+          {t(count === 0 ? 'account.home.clear' : `account.home.${name}.text`)}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+export function AdminHomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const queues = useQueueCounts();
+  const attention = useOrderCounts().data?.attention;
+  const hasNoCategories = useCategories().data?.all.length === 0;
+  const opening = route => () => navigation.navigate(route);
+  return (
+    <Screen refresh title={t('tabs.AdminHome')} subtitle={t('account.home.subtitle')}>
+      {hasNoCategories && (
+        <Notice
+          icon="shape-outline"
+          title={t('account.home.categoriesFirst')}
+          text={t('account.home.categoriesWhy')}
+        >
+          <Button
+            label={t('account.home.addCategories')}
+            onPress={() => goToTab(navigation, 'Categories')}
+          />
+        </Notice>
+      )}
+      <Loaded query={queues}>
+        {({ registrations, products, deletions }) => (
+          <Row wrap gap="md" style={styles.tiles}>
+            <QueueTile
+              name="registrations"
+              icon="store-plus-outline"
+              count={registrations}
+              onPress={opening('Registrations')}
+            />
+            <QueueTile
+              name="products"
+              icon="bottle-tonic-outline"
+              count={products}
+              onPress={opening('ProductQueue')}
+            />
+            <QueueTile
+              name="orders"
+              icon="truck-alert-outline"
+              count={attention}
+              onPress={() => goToTab(navigation, 'Orders', { tab: 'attention' })}
+            />
+            <QueueTile
+              name="deletions"
+              icon="account-remove-outline"
+              count={deletions}
+              onPress={opening('Deletions')}
+            />
+          </Row>
+        )}
+      </Loaded>
+      <Section>
+        <LinkRow
+          icon="history"
+          title={t('account.home.activity.title')}
+          text={t('account.home.activity.text')}
+          onPress={opening('Activity')}
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: space.md, borderRadius: corners.lg },
+});
