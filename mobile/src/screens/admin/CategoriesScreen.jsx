@@ -33,8 +33,8 @@ function CategoryRow({ category, siblings, show, reorder, isReordering }) {
           {t('admin.categories.count', { count: productsIn(category) })}
         </Text>
       </Stack>
-      {arrow('chevron-up', 'admin.categories.up', siblings[place - 1])}
-      {arrow('chevron-down', 'admin.categories.down', siblings[place + 1])}
+      {arrow('arrow-up', 'admin.categories.up', siblings[place - 1])}
+      {arrow('arrow-down', 'admin.categories.down', siblings[place + 1])}
       <IconButton
         writes
         icon="dots-vertical"

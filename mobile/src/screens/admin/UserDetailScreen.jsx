@@ -8,8 +8,10 @@ import { Notice } from '../../components/Notice';
 import { StatusPill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
 import { formatDay } from '../../i18n/dates';
 import { AccountSummary } from '../account/AccountSummary';
+import { OrderCard } from '../orders/OrderCard';
 import { UserActions } from './UserActions';
 import { nameOfUser, standingOf } from './UserCard';
 
@@ -17,22 +19,14 @@ function OpenOrders({ user }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const orders = useOpenOrdersOf(user);
+  const open = ({ id }) => navigation.navigate('OrderDetail', { id });
   return (
-    <Section title={t('admin.users.openOrders', { count: user.openOrderCount })}>
+    <>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {t('admin.users.openOrders', { count: user.openOrderCount })}
+      </Text>
       <Loaded query={orders}>
-        {() =>
-          orders.items.map(({ id, number, status, salonName, wholesalerName }) => (
-            <LinkRow
-              key={id}
-              icon="package-variant-closed"
-              title={number}
-              text={user.role === 'salon' ? wholesalerName : salonName}
-              onPress={() => navigation.navigate('OrderDetail', { id })}
-            >
-              <StatusPill status={status} />
-            </LinkRow>
-          ))
-        }
+        {() => orders.items.map(order => <OrderCard key={order.id} item={order} onPress={open} />)}
       </Loaded>
       {orders.hasNextPage && (
         <Button
@@ -42,7 +36,7 @@ function OpenOrders({ user }) {
           onPress={orders.fetchNextPage}
         />
       )}
-    </Section>
+    </>
   );
 }
 
