@@ -1,5 +1,6 @@
 import { settings } from '../config/settings.js';
 import { log } from '../lib/log.js';
+import { preloadPriceLists } from '../repositories/price-list.repository.js';
 import { sweepUnattachedUploads } from '../services/file.service.js';
 import { sendQueuedMail } from '../services/mail.service.js';
 import { receiveOverdueOrders } from '../services/order.service.js';
@@ -7,10 +8,10 @@ import { receiveOverdueOrders } from '../services/order.service.js';
 /** Every process runs every job. Each claims its work in the database, so nothing is done twice. */
 export const JOBS = { receiveOverdueOrders, sendQueuedMail, sweepUnattachedUploads };
 
-function repeat(name, job) {
+function repeat(name, job, signal) {
   let running;
   const tick = () => {
-    running ??= job()
+    running ??= job(signal)
       .catch(error => log.error({ error, job: name }, 'A job failed, and will run again'))
       .finally(() => (running = undefined));
   };
@@ -24,6 +25,12 @@ function repeat(name, job) {
 
 /** Gives the function that stops them, which resolves once runs under way have ended. */
 export function startJobs() {
-  const stoppers = Object.entries(JOBS).map(([name, job]) => repeat(name, job));
-  return () => Promise.all(stoppers.map(stop => stop()));
+  const stopping = new AbortController();
+  const stoppers = Object.entries({ ...JOBS, preloadPriceLists }).map(([name, job]) =>
+    repeat(name, job, stopping.signal),
+  );
+  return () => {
+    stopping.abort();
+    return Promise.all(stoppers.map(stop => stop()));
+  };
 }

@@ -15,7 +15,7 @@ export const dataPaths = dataDir => ({
   log: path.join(dataDir, 'mongod.log'),
 });
 
-const unusable = error => new StartupError(`DATA_DIR cannot be used: ${error.message}`);
+const unusable = error => new StartupError(`DATA_DIR cannot be used (${error.message}).`);
 
 async function writePrivately(file, text) {
   await writeFile(`${file}.new`, text, { mode: 0o600, flush: true });
@@ -55,7 +55,7 @@ export async function readAccess(dataDir) {
   } catch (error) {
     if (error.code === 'ENOENT') return null;
     // The parser's own message would quote the password.
-    throw unusable(error.code ? error : new Error('its database.json is damaged.'));
+    throw unusable(error.code ? error : new Error('its database.json is damaged'));
   }
 }
 

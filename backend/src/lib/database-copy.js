@@ -17,14 +17,24 @@ export async function dataCollections(db) {
     .map(({ name }) => db.collection(name));
 }
 
-/** Leaves a write that the change stream will show, and gives its id and time. */
+/** Leaves a write for the change stream to show. Once it is done, all before it is durable too. */
 async function mark(db) {
   const _id = newId();
-  return db.client.withSession(async session => {
-    await db.collection(MARKS).insertOne({ _id }, { session });
-    await db.collection(MARKS).deleteOne({ _id }, { session });
-    return { _id, at: session.operationTime };
-  });
+  await db.collection(MARKS).insertOne({ _id });
+  await db.collection(MARKS).deleteOne({ _id });
+  return _id;
+}
+
+const watchIds = (db, options) => db.watch([{ $project: { ns: 1, documentKey: 1 } }], options);
+
+/** A place in the change stream. Reads that follow see every change before it. */
+async function bookmark(db) {
+  const stream = watchIds(db, { maxAwaitTimeMS: 1 });
+  await stream.tryNext();
+  const { resumeToken } = stream;
+  await stream.close();
+  await mark(db);
+  return resumeToken;
 }
 
 async function* inSections(collection, filter, options) {
@@ -40,14 +50,11 @@ async function* inSections(collection, filter, options) {
   if (records.length > 0) yield { collection: collection.collectionName, records };
 }
 
-/** For each collection, the ids of the records written between two marks. */
+/** For each collection, the ids of the records written between a bookmark and a mark. */
 async function changedIds(db, from, to) {
   const changed = new Map();
-  const stream = db.watch([{ $project: { ns: 1, documentKey: 1 } }], {
-    startAtOperationTime: from.at,
-  });
-  for await (const { ns, documentKey } of stream) {
-    if (ns?.coll === MARKS && to._id.equals(documentKey?._id)) return changed;
+  for await (const { ns, documentKey } of watchIds(db, { startAfter: from })) {
+    if (ns?.coll === MARKS && to.equals(documentKey?._id)) return changed;
     if (!documentKey || !holdsData(ns.coll)) continue;
     if (!changed.has(ns.coll)) changed.set(ns.coll, new Map());
     changed.get(ns.coll).set(JSON.stringify(documentKey._id), documentKey._id);
@@ -74,7 +81,7 @@ async function* corrections(db, from) {
 
 /** The sections which, applied in order, give the database as it was at one instant. */
 export async function* copyOut(db) {
-  const from = await mark(db);
+  const from = await bookmark(db);
   // In the order of `_id`, so that no record is met twice.
   const options = { hint: { _id: 1 }, readConcern: { level: 'majority' } };
   for (const collection of await dataCollections(db)) yield* inSections(collection, {}, options);
@@ -86,7 +93,7 @@ export async function* copyOut(db) {
   }
 }
 
-export async function applySection(db, { collection: name, records, remove, indexes }) {
+export async function applySection(db, { collection: name, records = [], remove, indexes }) {
   if (remove) await db.collection(name).deleteMany({ _id: { $in: remove } });
   if (records.length > 0) await db.collection(name).insertMany(records.map(readRecord));
   if (indexes) await db.command({ createIndexes: name, indexes });

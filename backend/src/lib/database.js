@@ -49,7 +49,7 @@ async function open(uri) {
 
 export async function connectDatabase(uri) {
   const { setName, msg, maxWireVersion } = await open(uri).catch(error => {
-    throw new StartupError(`The database (MONGODB_URI) cannot be used: ${error.message}`);
+    throw new StartupError(`MONGODB_URI cannot be used (${error.message.replace(/\.$/, '')}).`);
   });
   if (!setName && msg !== 'isdbgrid') {
     throw new StartupError('MONGODB_URI must name a replica set, which transactions need.');
