@@ -1,4 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { isOutage } from './database.js';
 import { unavailable } from './errors.js';
@@ -6,6 +7,7 @@ import { log } from './log.js';
 
 // The driver would retry a conflict or an outage for two minutes. A phone needs its answer sooner.
 const CONFLICT_PATIENCE_MS = 10_000;
+const ABANDONED_LIFE_MS = 90_000;
 const OPTIONS = {
   readConcern: { level: 'snapshot' },
   writeConcern: { w: 'majority', wtimeoutMS: 5000 },
@@ -34,6 +36,17 @@ async function insertAll(inserts, session) {
   }
 }
 
+/** An abort sent during an outage is lost, and the transaction would hold its records for a minute. */
+async function abandon({ serverSession }) {
+  // Keeps the driver from lending the session to another request.
+  serverSession.isDirty = true;
+  const kill = () => mongoose.connection.db.admin().command({ killSessions: [serverSession.id] });
+  for (const giveUpAt = Date.now() + ABANDONED_LIFE_MS; Date.now() < giveUpAt;) {
+    await sleep(1000, null, { ref: false });
+    if (await kill().catch(error => !isOutage(error))) return;
+  }
+}
+
 async function attempt(work, session) {
   const pending = { inserts: [], effects: new Set() };
   let result;
@@ -41,14 +54,17 @@ async function attempt(work, session) {
     result = await current.run(pending, work);
     if (pending.inserts.length > 0) await insertAll(pending.inserts, session);
   } catch (error) {
-    throw isOutage(error) ? unavailable() : error;
+    if (!isOutage(error)) throw error;
+    abandon(session);
+    throw unavailable();
   }
   try {
     await session.commitTransaction();
   } catch (error) {
+    if (!isOutage(error)) throw error;
+    abandon(session);
     // Returned, because the driver would answer a throw by trying to abort.
-    if (isOutage(error)) return null;
-    throw error;
+    return null;
   }
   return { result, effects: pending.effects };
 }
