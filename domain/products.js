@@ -63,4 +63,17 @@ export const mrpChangePct = (fromPaise, toPaise) =>
     Math.round((Math.abs(toPaise - fromPaise) * 1000) / fromPaise)) /
   10;
 
+const wordsAndGaps = text => text.split(/(\s+)/);
+
+/** `text` as `[same, changed, same]`, by the whole words that it shares with `other` at each end. */
+export function changedStretch(text, other) {
+  const [own, others] = [text, other].map(wordsAndGaps);
+  const shortest = Math.min(own.length, others.length);
+  let [head, tail] = [0, 0];
+  while (head < shortest && own[head] === others[head]) head++;
+  while (head + tail < shortest && own.at(-1 - tail) === others.at(-1 - tail)) tail++;
+  const end = own.length - tail;
+  return [own.slice(0, head), own.slice(head, end), own.slice(end)].map(part => part.join(''));
+}
+
 export const skuKey = sku => sku.trim().toLowerCase();

@@ -28,6 +28,7 @@ export const review = {
   resubmitted: 'Was live before',
   revision: 'Revision',
   noImages: 'No images',
+  changed: 'This changed while you had it open. Read it again before deciding.',
   changes: 'What changes',
   lastApproved: 'Last approved',
   proposed: 'Proposed',

@@ -47,6 +47,12 @@ export default {
     spreadsheets: 'Spreadsheets',
     tickHint: 'Tick several to submit them together',
     submitMany: 'Submit {{count}} for review',
+    toCorrect: {
+      rejected_one: '1 rejected product to correct',
+      rejected_other: '{{count}} rejected products to correct',
+      revision_rejected_one: '1 rejected revision to correct',
+      revision_rejected_other: '{{count}} rejected revisions to correct',
+    },
     empty: 'List your first product',
     emptyText:
       'Add one here, or bring your whole range from Excel. Wholesalers see each product once an admin approves it.',

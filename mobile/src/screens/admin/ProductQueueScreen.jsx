@@ -17,7 +17,8 @@ import { formatAgo } from '../../i18n/dates';
 import { SelectAllBar, shownElsewhere, useBulkAction } from '../products/Bulk';
 import { MrpChangePill } from '../products/ProductChanges';
 import { ProductRow } from '../products/ProductRow';
-import { ProductKindPill, ProductReasonDialog, ProductReview } from './ProductReview';
+import { ProductReasonDialog, ProductReview } from './ProductReview';
+import { ProductKindPill } from './ProductUnderReview';
 import { useProductQueueFilters } from './useProductQueueFilters';
 
 function QueueRow({ item, selection, openId, open }) {

@@ -1,33 +1,18 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { withRevision } from '#domain/changes.js';
-import { formatRupees } from '#domain/money.js';
 import { productActionsFor } from '#domain/products.js';
 import { adminReason } from '#domain/schemas/fields.js';
-import { useCategories } from '../../api/filters';
 import { fetchSelection, useProduct, useProductAction } from '../../api/products';
 import { Button } from '../../components/Button';
-import { Fact, Section } from '../../components/Card';
 import { ReasonDialog } from '../../components/Dialog';
-import { Gallery } from '../../components/Gallery';
-import { Row, Stack } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { Notice, WriteError } from '../../components/Notice';
-import { Pill, StatusPill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { hasData, Loaded } from '../../components/States';
-import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
 import { shownElsewhere } from '../products/Bulk';
-import { differingFields, ProductChanges } from '../products/ProductChanges';
+import { ProductUnderReview } from './ProductUnderReview';
 import { useProductQueueFilters } from './useProductQueueFilters';
-
-export function ProductKindPill({ product }) {
-  const { t } = useTranslation();
-  if (product.pendingRevision) return <Pill tone="amber" label={t('products.review.revision')} />;
-  if (product.status !== 'pending') return <StatusPill status={product.status} />;
-  const kind = product.approvedAt ? 'resubmitted' : 'new';
-  return <Pill tone="blue" label={t(`products.review.${kind}`)} />;
-}
 
 /** `action` is reject or take-down. */
 export function ProductReasonDialog({ action, ...dialog }) {
@@ -44,67 +29,6 @@ export function ProductReasonDialog({ action, ...dialog }) {
   );
 }
 
-function WhatChanged({ product }) {
-  const { t } = useTranslation();
-  const { pendingRevision, lastApproved, offerCount } = product;
-  const before = pendingRevision ? product : product.status === 'pending' && lastApproved;
-  const after = withRevision(product);
-  if (!before || differingFields(before, after).length === 0) return null;
-  return (
-    <Section title={t('products.review.changes')}>
-      <ProductChanges
-        {...{ before, after }}
-        beforeLabel={t(pendingRevision ? 'products.liveNow' : 'products.review.lastApproved')}
-        afterLabel={t('products.review.proposed')}
-      />
-      {pendingRevision?.mrpPaise && offerCount > 0 ? (
-        <Text variant="caption">{t('products.review.reprices', { count: offerCount })}</Text>
-      ) : null}
-    </Section>
-  );
-}
-
-function ProductDetails({ product }) {
-  const { t } = useTranslation();
-  const shown = withRevision(product);
-  const facts = {
-    mrpPaise: shown.mrpPaise && formatRupees(shown.mrpPaise),
-    unit: shown.unit,
-    sku: shown.sku,
-    categoryId: useCategories().data?.byId[shown.categoryId]?.path,
-  };
-  const fact = field => (
-    <Stack grow>
-      <Fact label={t(`products.fields.${field}`)}>{facts[field] || t('common.none')}</Fact>
-    </Stack>
-  );
-  return (
-    <Section title={product.pendingRevision && t('products.review.onceApproved')}>
-      <Stack gap="xs">
-        <Text variant="section" selectable>
-          {shown.name}
-        </Text>
-        <Row wrap>
-          <ProductKindPill product={product} />
-          {product.status === 'approved' && (
-            <Text variant="caption">{t('products.offeredBy', { count: product.offerCount })}</Text>
-          )}
-        </Row>
-      </Stack>
-      <Gallery images={shown.images} brandName={shown.brandName} />
-      <Row top>
-        {fact('mrpPaise')}
-        {fact('unit')}
-      </Row>
-      <Row top>
-        {fact('sku')}
-        {fact('categoryId')}
-      </Row>
-      <Fact label={t('products.fields.description')}>{shown.description || t('common.none')}</Fact>
-    </Section>
-  );
-}
-
 const placeInQueue = ({ waitingSince, id }) => `${waitingSince} ${id}`;
 
 /** The one after it in the queue, or the first that was passed over. */
@@ -113,9 +37,29 @@ async function nextWaiting(decided, filters) {
   return items.find(item => placeInQueue(item) > placeInQueue(decided)) ?? items[0];
 }
 
+/** The screen follows the server, so an edit made while an admin reads needs pointing out. */
+function useChangedSinceOpened({ data, isFetchedAfterMount }) {
+  const [opened, setOpened] = useState();
+  if (isFetchedAfterMount && data && !opened) setOpened(data.version);
+  return data?.version > opened;
+}
+
+function useIsOpen() {
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+  return isOpen;
+}
+
 export function ProductReview({ id, open }) {
   const { t } = useTranslation();
   const query = useProduct(id);
+  const hasChanged = useChangedSinceOpened(query);
+  const isOpen = useIsOpen();
   const act = useProductAction();
   const { filters } = useProductQueueFilters();
   // The version is noted with the question, so that a change made behind the dialog is a conflict.
@@ -133,7 +77,8 @@ export function ProductReview({ id, open }) {
     toast.success(t(`products.review.done.${request.action}`, { name: request.product.name }));
     if (request.action === 'take-down' || filters.status !== 'pending') return;
     setIsMovingOn(true);
-    open((await nextWaiting(request.product, filters))?.id);
+    const next = await nextWaiting(request.product, filters);
+    if (isOpen.current) open(next?.id);
     setIsMovingOn(false);
   }
   const approve = () => decide({ product, action: 'approve' }).catch(shownElsewhere);
@@ -154,6 +99,9 @@ export function ProductReview({ id, open }) {
   const isWaiting = actions.includes('approve');
   const footer = (actions.length > 0 || act.error) && (
     <>
+      {hasChanged && isWaiting && !act.error && (
+        <Notice tone="amber" text={t('products.review.changed')} />
+      )}
       {!asked && <WriteError write={act} onRetry={approve} />}
       <Row wrap>
         {button(isWaiting ? 'reject' : 'take-down')}
@@ -172,15 +120,7 @@ export function ProductReview({ id, open }) {
       <Loaded query={query}>
         {() => (
           <>
-            {product.rejectionReason ? (
-              <Notice
-                tone="amber"
-                title={t(`products.review.rejected.${product.status}`)}
-                text={product.rejectionReason}
-              />
-            ) : null}
-            <WhatChanged product={product} />
-            <ProductDetails product={product} />
+            <ProductUnderReview product={product} />
             {isWaiting && button('take-down', { grow: false })}
           </>
         )}

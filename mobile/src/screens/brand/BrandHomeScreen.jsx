@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PRODUCT_ACTIONS, PRODUCT_STATUS_FILTERS, PRODUCT_STATUSES } from '#domain/products.js';
 import { useProductCounts, useProducts } from '../../api/products';
 import { Button, IconButton } from '../../components/Button';
+import { Card, LinkRow } from '../../components/Card';
 import { ChipChoice, ChipRow } from '../../components/Chips';
 import { WriteError } from '../../components/Notice';
 import { ListControls, PagedList } from '../../components/PagedList';
@@ -19,8 +20,9 @@ function BrandProductRow({ item, selection, open }) {
   const isLive = item.status === 'approved';
   return (
     <ProductRow
+      withoutBrand
       product={item}
-      selection={PRODUCT_ACTIONS.submit.when(item) ? selection : undefined}
+      selection={selection}
       onPress={() => open(item.id)}
       note={isLive && t('products.offeredBy', { count: item.offerCount })}
       marks={
@@ -42,9 +44,8 @@ function BrandProductRow({ item, selection, open }) {
   );
 }
 
-function StatusTabs({ value, onChange }) {
+function StatusTabs({ counts, value, onChange }) {
   const { t } = useTranslation();
-  const counts = useProductCounts().data;
   const options = PRODUCT_STATUS_FILTERS.filter(
     status => PRODUCT_STATUSES.includes(status) || counts?.[status] > 0 || status === value,
   ).map(status => ({
@@ -63,11 +64,30 @@ function StatusTabs({ value, onChange }) {
   );
 }
 
+/** Their tabs are the last, which a phone has to scroll to. */
+function Rejections({ statuses, counts, onShow }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {statuses.map(status => (
+        <LinkRow
+          key={status}
+          icon="alert-circle-outline"
+          title={t(`products.home.toCorrect.${status}`, { count: counts[status] })}
+          onPress={() => onShow(status)}
+        />
+      ))}
+    </Card>
+  );
+}
+
 export function BrandHomeScreen({ navigation }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const [status, setStatus] = useState();
   const products = useProducts({ q, status });
+  const counts = useProductCounts().data;
+  const toCorrect = ['rejected', 'revision_rejected'].filter(key => counts?.[key] > 0);
   const selection = useSelection();
   const bulk = useBulkAction(selection);
   const count = selection.items.length;
@@ -121,6 +141,7 @@ export function BrandHomeScreen({ navigation }) {
       <ListControls>
         <SearchBox label={t('products.home.search')} onSearch={setQ} />
         <StatusTabs
+          counts={counts}
           value={status}
           onChange={chosen => {
             setStatus(chosen);
@@ -139,6 +160,13 @@ export function BrandHomeScreen({ navigation }) {
         query={products}
         row={BrandProductRow}
         rowProps={{ selection: canSelect ? selection : undefined, open }}
+        header={
+          !status &&
+          !q &&
+          toCorrect.length > 0 && (
+            <Rejections statuses={toCorrect} counts={counts} onShow={setStatus} />
+          )
+        }
         filtered={q}
         empty={empty}
       />

@@ -56,6 +56,7 @@ export function useProductForm({ product, template, isSaving }) {
   const saveWith = (send, { submit }) =>
     form.submitTo(checked => {
       const missing = Object.entries((submit && missingForReview(checked)) || {});
+      // They are listed from the foot of the form upward, after the category, which takes no focus.
       missing.forEach(([field, message], index) =>
         form.setError(field, { message }, { shouldFocus: index === missing.length - 1 }),
       );

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { changedFields, pick } from '#domain/changes.js';
 import { formatRupees } from '#domain/money.js';
-import { mrpChangePct, PRODUCT_FIELDS } from '#domain/products.js';
+import { changedStretch, mrpChangePct, PRODUCT_FIELDS } from '#domain/products.js';
 import { useCategories } from '../../api/filters';
 import { Changes } from '../../components/Changes';
 import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { ProductPicture } from '../../components/Product';
+import { Text } from '../../components/Text';
+
+const CONTEXT_LENGTH = 80;
 
 /** The names of the fields in which two versions of a product differ. */
 export const differingFields = (before, after) =>
@@ -31,6 +34,18 @@ const thumbnails = images => (
   </Row>
 );
 
+/** The changed words in bold, and only enough around them to place them in a long description. */
+function marked(text, other) {
+  const [head, changed, tail] = changedStretch(text, other);
+  return (
+    <Text selectable>
+      {head.length > CONTEXT_LENGTH ? `…${head.slice(-CONTEXT_LENGTH)}` : head}
+      <Text variant="strong">{changed}</Text>
+      {tail.length > CONTEXT_LENGTH ? `${tail.slice(0, CONTEXT_LENGTH)}…` : tail}
+    </Text>
+  );
+}
+
 /** Two versions of a product side by side, in just the fields where they differ. */
 export function ProductChanges({ before, after, ...labels }) {
   const { t } = useTranslation();
@@ -40,11 +55,12 @@ export function ProductChanges({ before, after, ...labels }) {
     mrpPaise: formatRupees,
     images: images => images.length > 0 && thumbnails(images),
   };
-  const shown = (field, value) => (value && (show[field] ?? String)(value)) || '';
+  const shown = (field, one, other) =>
+    (one[field] && (show[field] ?? marked)(one[field], other[field])) || '';
   const rows = differingFields(before, after).map(field => ({
     label: t(`products.fields.${field}`),
-    before: shown(field, before[field]),
-    after: shown(field, after[field]),
+    before: shown(field, before, after),
+    after: shown(field, after, before),
     note: field === 'mrpPaise' && (
       <MrpChangePill fromPaise={before.mrpPaise} toPaise={after.mrpPaise} />
     ),

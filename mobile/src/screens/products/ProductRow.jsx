@@ -9,20 +9,28 @@ import { Text } from '../../components/Text';
 import { space } from '../../theme';
 
 /** A brand's or an admin's list card: `marks` under its name, children, then the MRP and a `note`. */
-export function ProductRow({ product, selection, chosen, onPress, marks, note, children }) {
+export function ProductRow({
+  product,
+  selection,
+  chosen,
+  onPress,
+  marks,
+  note,
+  withoutBrand,
+  children,
+}) {
   const { t } = useTranslation();
-  const isTicked = selection?.has(product);
   return (
     <Card chosen={chosen} style={styles.card}>
       {selection && (
         <Checkbox
           label={t('products.selection.tick', { name: product.name })}
-          checked={isTicked}
+          checked={selection.has(product)}
           onPress={() => selection.toggle(product)}
         />
       )}
       <Tappable onPress={onPress} style={[styles.body, selection && styles.besideBox]}>
-        <ProductSummary product={product}>
+        <ProductSummary {...{ product, withoutBrand }}>
           <Row wrap gap="xs" style={styles.marks}>
             {marks}
           </Row>
