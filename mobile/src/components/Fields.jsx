@@ -30,20 +30,29 @@ export function Field({ label, error, hint, grow, children }) {
 export function Input({ label, error, hint, grow, prefix, suffix, style, ...props }) {
   return (
     <Field {...{ label, error, hint, grow }}>
-      <TextInput
-        mode="outlined"
-        dense
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        error={Boolean(error)}
-        placeholderTextColor={colors.quiet}
-        left={prefix && <TextInput.Affix text={prefix} />}
-        right={suffix && <TextInput.Affix text={suffix} />}
-        outlineStyle={styles.outline}
-        style={[styles.input, props.multiline ? styles.tall : styles.short, style]}
-        contentStyle={[styles.typed, props.multiline && styles.tallContent]}
-        {...props}
-      />
+      <View>
+        <TextInput
+          mode="outlined"
+          dense
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          error={Boolean(error)}
+          placeholderTextColor={colors.quiet}
+          outlineStyle={styles.outline}
+          style={[styles.input, props.multiline ? styles.tall : styles.short, style]}
+          contentStyle={[
+            styles.typed,
+            props.multiline && styles.tallContent,
+            prefix && styles.afterPrefix,
+          ]}
+          {...props}
+        />
+        {/* Paper's own affixes vanish while the field is empty. */}
+        <Row between aria-hidden style={styles.affixes}>
+          <Text tone="neutral">{prefix}</Text>
+          <Text tone="neutral">{suffix}</Text>
+        </Row>
+      </View>
     </Field>
   );
 }
@@ -154,6 +163,8 @@ const styles = StyleSheet.create({
   tall: { minHeight: 96 },
   typed: { fontFamily: type.body.fontFamily, minWidth: 0 },
   tallContent: { paddingTop: space.md, paddingBottom: space.md },
+  afterPrefix: { paddingLeft: space.xxl + space.xs },
+  affixes: { position: 'absolute', inset: 0, paddingHorizontal: space.lg, pointerEvents: 'none' },
   outline: { borderRadius: corners.md },
   switchRow: { minHeight: TOUCH },
   select: {

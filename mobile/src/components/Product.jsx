@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { formatRupees } from '#domain/money.js';
 import { wordsOf } from '#domain/search.js';
 import { imageUrl } from '../api/files';
-import { corners, tones } from '../theme';
+import { colors, corners, tones } from '../theme';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -20,12 +20,11 @@ export const initialsOf = name =>
 
 /** A thumbnail, or a tinted well with the brand's initials. Without a `side`, `style` sizes it. */
 export function ProductPicture({ image, brandName = '', side, size = 'thumb', style }) {
-  const tone = image ? 'neutral' : toneOf(brandName);
+  const tone = toneOf(brandName);
+  // Pack shots are nearly always on white.
+  const backgroundColor = image ? colors.card : tones[tone].tint;
   return (
-    <View
-      aria-hidden
-      style={[styles.well, { width: side, height: side, backgroundColor: tones[tone].tint }, style]}
-    >
+    <View aria-hidden style={[styles.well, { width: side, height: side, backgroundColor }, style]}>
       {image ? (
         <Image
           source={{ uri: imageUrl(image, size) }}
@@ -42,7 +41,7 @@ export function ProductPicture({ image, brandName = '', side, size = 'thumb', st
 }
 
 /** A product, offer or order line at the head of a row. Children go under its size and SKU. */
-export function ProductSummary({ product, lines = 2, children }) {
+export function ProductSummary({ product, lines = 2, withoutBrand, children }) {
   const { brandName, name, unit, sku } = product;
   return (
     <Row top gap="md" style={styles.summary}>
@@ -56,7 +55,7 @@ export function ProductSummary({ product, lines = 2, children }) {
           {name}
         </Text>
         <Text variant="caption" lines={lines}>
-          {[brandName, unit, sku].filter(Boolean).join(' · ')}
+          {[!withoutBrand && brandName, unit, sku].filter(Boolean).join(' · ')}
         </Text>
         {children}
       </Stack>
