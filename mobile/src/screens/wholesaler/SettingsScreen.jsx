@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DELIVERY_RADIUS_KM } from '#domain/distance.js';
 import { businessFields } from '#domain/schemas/business.js';
 import { useMe } from '../../api/account';
-import { useSetRadius } from '../../api/settings';
+import { useEditBusiness } from '../../api/businesses';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { NumberField } from '../../components/Fields';
@@ -18,11 +18,11 @@ const schema = businessFields.pick({ deliveryRadiusKm: true });
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { business } = useMe().data;
-  const setRadius = useSetRadius(business);
+  const edit = useEditBusiness();
   const values = { deliveryRadiusKm: business.deliveryRadiusKm };
   const form = useSchemaForm(schema, values, { values, resetOptions: { keepDirtyValues: true } });
   const save = form.submitTo(async wanted => {
-    await setRadius.mutateAsync(wanted);
+    await edit.mutateAsync({ id: business.id, version: business.version, ...wanted });
     toast.success(t('admin.settings.saved', { km: wanted.deliveryRadiusKm }));
     leaveSaved(navigation);
   });
@@ -31,8 +31,8 @@ export function SettingsScreen({ navigation }) {
       title={t('admin.settings.title')}
       footer={
         <>
-          <WriteError write={setRadius} onRetry={save} />
-          <Button writes label={t('common.save')} busy={setRadius.isPending} onPress={save} />
+          <WriteError write={edit} onRetry={save} />
+          <Button writes label={t('common.save')} busy={edit.isPending} onPress={save} />
         </>
       }
     >
