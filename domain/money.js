@@ -4,10 +4,13 @@ export function unitPricePaise(mrpPaise, discountPct) {
   return Math.floor((mrpPaise * tenthsPaid + 500) / 1000);
 }
 
-/** ₹1,23,456.50, grouped by hand because Hermes cannot be relied on for Intl. */
+/** A whole number as 1,23,456, grouped by hand because Hermes cannot be relied on for Intl. */
+export const formatCount = count => String(count).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+
+/** ₹1,23,456.50 */
 export function formatRupees(paise) {
   const digits = String(Math.abs(paise)).padStart(3, '0');
-  const rupees = digits.slice(0, -2).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+  const rupees = formatCount(digits.slice(0, -2));
   return `${paise < 0 ? '-' : ''}₹${rupees}.${digits.slice(-2)}`;
 }
 

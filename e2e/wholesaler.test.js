@@ -176,10 +176,9 @@ test('inventory says why an offer is off, turns it back on, and shows a new MRP'
   await seeNo(page, 'The brand withdrew');
   assert.equal((await stored()).active, true);
 
-  await text(page, 'Nail Primer').click();
-  await press(page, 'Save offer');
-  await see(page, 'Offer saved');
-  await seeNo(page, 'MRP changed');
+  await page.getByRole('radio', { name: 'MRP changed · 1' }).click();
+  await press(page, 'Keep my discounts');
+  await see(page, 'No MRP changes to check');
 });
 
 test('Sales starts empty, then shows totals, top products and top salons', async () => {

@@ -189,3 +189,13 @@ test('an MRP change shows once approved, keeps the discount, and clears when con
   assert.equal((await wholesaler.get('/offers/counts')).repriced, 0);
   assert.equal((await edit({ discountPct: 10 })).version, confirmed.version);
 });
+
+test('all repriced offers are confirmed in one step, at their own discounts', async () => {
+  const { wholesaler, product, path } = await offered({ discountPct: 12.5 });
+  const untouched = await market.offer(wholesaler, await market.product(brand));
+  await act(admin, '/products', await revise(product, { mrpPaise: 40_000 }), 'approve');
+  assert.deepEqual(await wholesaler.post('/offers/confirm-discounts', {}), { done: 1 });
+  const { mrpChange, unitPricePaise } = await wholesaler.get(path);
+  assert.deepEqual([mrpChange, unitPricePaise], [null, 35_000]);
+  assert.deepEqual(await wholesaler.get(`/offers/${untouched.id}`), untouched);
+});

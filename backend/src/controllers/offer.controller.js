@@ -3,6 +3,7 @@ import { isLowStock, isOfferActive, isRepriced } from '#domain/offers.js';
 import { inventoryCounts, inventoryPage, stockHistory } from '../services/inventory.service.js';
 import {
   adjustStock,
+  confirmDiscounts,
   createOffer,
   createOffers,
   editOffer,
@@ -65,6 +66,8 @@ export const adjust = async ({ actor, params, body, headers }) =>
   presentOffer(await adjustStock(actor, params.id, body, headers['idempotency-key']));
 
 export const turnBackOn = async ({ actor }) => ({ done: (await turnOffersBackOn(actor)).length });
+
+export const confirm = async ({ actor }) => ({ done: (await confirmDiscounts(actor)).length });
 
 export const history = async ({ actor, params, query }) =>
   presentPage(await stockHistory(actor, params.id, query), movement =>

@@ -39,6 +39,10 @@ export const offerRoutes = [
     who,
     handle: offers.turnBackOn,
   }),
+  route('POST /offers/confirm-discounts', 'Keep the discounts of offers whose MRP changed', {
+    who,
+    handle: offers.confirm,
+  }),
   route('PATCH /offers/:id', 'Edit an offer', { who, body: offerEdit, handle: offers.edit }),
   route('POST /offers/:id/stock', 'Add to or take from stock', {
     who,

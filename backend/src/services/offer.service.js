@@ -110,19 +110,25 @@ export async function createOffer(actor, { productId, ...values }) {
   return saved[0];
 }
 
+/** An edit for `saveOffers`, or null where `values` change nothing. */
+function auditedEdit(actor, offer, values) {
+  const changes = {
+    ...offerChanges(offer, values),
+    // Sending the same discount after an MRP change confirms it, which clears the notice.
+    ...(isRepriced(offer, offer.listing) && pick(values, ['discountPct'])),
+  };
+  if (Object.keys(changes).length === 0) return null;
+  const { run, ...terms } = changes;
+  audit(actor, 'offer.edit', offer._id, { ...terms, ...(run !== undefined && { active: true }) });
+  return { offer, changes };
+}
+
 export const editOffer = (actor, id, { version, ...values }) =>
   inTransactionFor(actor.business._id, async () => {
     const offer = await findOffer(actor, id);
     requireVersion(offer, version, 'offer');
-    const changes = {
-      ...offerChanges(offer, values),
-      // Sending the same discount after an MRP change confirms it, which clears the notice.
-      ...(isRepriced(offer, offer.listing) && pick(values, ['discountPct'])),
-    };
-    if (Object.keys(changes).length === 0) return offer;
-    const { run, ...terms } = changes;
-    audit(actor, 'offer.edit', offer._id, { ...terms, ...(run !== undefined && { active: true }) });
-    return (await saveOffers([{ offer, changes }], { cause: 'edited' }))[0];
+    const edit = auditedEdit(actor, offer, values);
+    return edit ? (await saveOffers([edit], { cause: 'edited' }))[0] : offer;
   });
 
 export const adjustStock = (actor, id, { delta }, key) =>
@@ -145,15 +151,19 @@ export const adjustStock = (actor, id, { delta }, key) =>
     () => findOffer(actor, id),
   );
 
-/** Turns on every offer that went off only because its product was hidden for a while. */
-export const turnOffersBackOn = actor =>
+const editAllWhere = (actor, isWanted, valuesOf) =>
   inTransactionFor(actor.business._id, async () => {
-    const offers = await withListings(
-      await Offer.find({ wholesalerId: actor.business._id }).lean(),
-    );
-    const edits = offers
-      .filter(offer => canTurnBackOn(offer, offer.listing))
-      .map(offer => ({ offer, changes: offerChanges(offer, { active: true }) }));
-    edits.forEach(({ offer }) => audit(actor, 'offer.edit', offer._id, { active: true }));
+    const offers = await Offer.find({ wholesalerId: actor.business._id }).lean();
+    const edits = (await withListings(offers))
+      .filter(offer => isWanted(offer, offer.listing))
+      .map(offer => auditedEdit(actor, offer, valuesOf(offer)));
     return saveOffers(edits);
   });
+
+/** Turns on every offer that went off only because its product was hidden for a while. */
+export const turnOffersBackOn = actor =>
+  editAllWhere(actor, canTurnBackOn, () => ({ active: true }));
+
+/** Keeps the discount of every offer that an MRP change repriced. */
+export const confirmDiscounts = actor =>
+  editAllWhere(actor, isRepriced, offer => pick(offer, ['discountPct']));

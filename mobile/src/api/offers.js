@@ -30,6 +30,8 @@ export const useOfferMany = () => useWrite(body => api.post('/offers/bulk', body
 
 export const useTurnOffersBackOn = () => useWrite(() => api.post('/offers/turn-back-on', {}));
 
+export const useConfirmDiscounts = () => useWrite(() => api.post('/offers/confirm-discounts', {}));
+
 const adjustmentKey = id => `stock-adjustment/${id}`;
 
 /** `[{ delta }, forget]` for an adjustment that was sent and never answered. */

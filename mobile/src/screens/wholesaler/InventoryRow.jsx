@@ -29,9 +29,9 @@ export function InventoryRow({ item: offer, onAdjust }) {
         onPress={() => navigation.navigate('OfferEditor', { productId: offer.productId })}
         style={styles.body}
       >
-        <Row>
-          <ProductSummary product={offer} lines={3}>
-            <Row wrap style={styles.close}>
+        <ProductSummary product={offer} lines={3}>
+          <Row>
+            <Row grow wrap style={styles.close}>
               <Price paise={offer.unitPricePaise} mrpPaise={offer.mrpPaise} />
               {offer.discountPct > 0 && (
                 <Text variant="label" tone="green">
@@ -40,9 +40,9 @@ export function InventoryRow({ item: offer, onAdjust }) {
               )}
               {!offer.active && <Pill label={t('stock.fields.off')} />}
             </Row>
-          </ProductSummary>
-          <Icon name="chevron-right" />
-        </Row>
+            <Icon name="chevron-right" />
+          </Row>
+        </ProductSummary>
         {offer.inactiveReason ? (
           <Text variant="label" tone="amber">
             {offReasonOf(offer)}

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOfferCounts, useOffers, useTurnOffersBackOn } from '../../api/offers';
+import {
+  useConfirmDiscounts,
+  useOfferCounts,
+  useOffers,
+  useTurnOffersBackOn,
+} from '../../api/offers';
 import { Button, IconButton } from '../../components/Button';
 import { ChipChoice, ChipRow } from '../../components/Chips';
 import { Notice, WriteError } from '../../components/Notice';
@@ -22,24 +27,17 @@ const VIEWS = {
 };
 const ALWAYS_SHOWN = ['all', 'lowStock'];
 
-function TurnBackOn({ count }) {
+/** Offers one `write` on `count` offers at once, in the words under the key `texts`. */
+function BulkAction({ texts, count, write }) {
   const { t } = useTranslation();
-  const turnOn = useTurnOffersBackOn();
-  const onSuccess = ({ done }) => toast.success(t('stock.inventory.turnedOn', { count: done }));
+  const onSuccess = ({ done }) => toast.success(t(`${texts}.done`, { count: done }));
+  const send = () => write.mutate(undefined, { onSuccess });
   return (
     <>
-      <Notice
-        title={t('stock.inventory.canTurnOn', { count })}
-        text={t('stock.inventory.canTurnOnText')}
-      >
-        <Button
-          writes
-          label={t('stock.inventory.turnOn')}
-          busy={turnOn.isPending}
-          onPress={() => turnOn.mutate(undefined, { onSuccess })}
-        />
+      <Notice title={t(`${texts}.title`, { count })} text={t(`${texts}.text`)}>
+        <Button writes label={t(`${texts}.action`)} busy={write.isPending} onPress={send} />
       </Notice>
-      <WriteError write={turnOn} />
+      <WriteError write={write} onRetry={send} />
     </>
   );
 }
@@ -53,14 +51,16 @@ export function InventoryScreen({ navigation }) {
   const [rowProps] = useState({ onAdjust: setAdjusting });
   const offers = useOffers({ q, brandId: brand?.id, ...VIEWS[view] });
   const counts = useOfferCounts().data ?? {};
+  const turnOn = useTurnOffersBackOn();
+  const confirm = useConfirmDiscounts();
+  const bulk =
+    view === 'repriced'
+      ? { texts: 'stock.keepDiscounts', count: counts.repriced, write: confirm }
+      : { texts: 'stock.turnOn', count: counts.canTurnBackOn, write: turnOn };
   const options = Object.keys(VIEWS)
     .filter(value => ALWAYS_SHOWN.includes(value) || value === view || counts[value] > 0)
     .map(value => ({ value, label: t(`stock.inventory.filters.${value}`), count: counts[value] }));
-  const nothingLow = {
-    icon: 'check-circle-outline',
-    title: t('stock.inventory.noLowStock'),
-    text: t('stock.inventory.noLowStockText'),
-  };
+  const allClear = { icon: 'check-circle-outline', title: t(`stock.inventory.none.${view}`) };
   const noOffers = {
     icon: 'package-variant-closed',
     title: t('stock.inventory.empty'),
@@ -101,9 +101,9 @@ export function InventoryScreen({ navigation }) {
         row={InventoryRow}
         rowProps={rowProps}
         columns={useIsWide() ? 2 : 1}
-        header={counts.canTurnBackOn > 0 && <TurnBackOn count={counts.canTurnBackOn} />}
-        filtered={q || brand || !ALWAYS_SHOWN.includes(view)}
-        empty={view === 'lowStock' ? nothingLow : noOffers}
+        header={bulk.count > 0 && <BulkAction {...bulk} />}
+        filtered={q || brand}
+        empty={view === 'all' ? noOffers : allClear}
       />
       {adjusting && (
         <AdjustStockDialog

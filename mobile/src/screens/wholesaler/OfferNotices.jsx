@@ -32,7 +32,9 @@ export function ProductNotices({ offer }) {
 }
 
 const shown = value =>
-  typeof value === 'boolean' ? t(value ? 'stock.fields.on' : 'stock.fields.off') : value;
+  typeof value === 'boolean'
+    ? t(value ? 'stock.fields.on' : 'stock.fields.off')
+    : (value ?? t('stock.editor.unset'));
 
 export function ClashNotice({ clash: { field, was, now, mine }, settle }) {
   const text = field === 'stock' ? 'stock.editor.stockClashText' : 'stock.editor.clashText';

@@ -26,7 +26,7 @@ export function SalesChart({ days }) {
     totalPaise > 0 && { height: Math.max(SMALLEST_BAR, (HEIGHT * totalPaise) / best.totalPaise) };
   return (
     <Stack gap="xs">
-      <Text variant="caption">{amount}</Text>
+      <Text variant="caption">{t('stock.sales.best', { amount })}</Text>
       <View
         role="img"
         accessible

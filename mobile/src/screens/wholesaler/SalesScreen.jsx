@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatRupees } from '#domain/money.js';
+import { formatCount, formatRupees } from '#domain/money.js';
 import { SALES_PERIODS } from '#domain/sales.js';
 import { useSales } from '../../api/sales';
 import { Section, Tappable } from '../../components/Card';
@@ -17,7 +17,12 @@ import { formatDate, SalesChart } from './SalesChart';
 
 function Totals({ sales: { days, totalPaise, orderCount, unitCount, salonCount } }) {
   const { t } = useTranslation();
-  const average = formatRupees(Math.round(totalPaise / orderCount));
+  const figures = {
+    orderCount: formatCount(orderCount),
+    average: formatRupees(Math.round(totalPaise / orderCount)),
+    unitCount: formatCount(unitCount),
+    salonCount: formatCount(salonCount),
+  };
   const [from, to] = [days[0], days[days.length - 1]].map(day => formatDate(day.date));
   return (
     <Section>
@@ -27,7 +32,7 @@ function Totals({ sales: { days, totalPaise, orderCount, unitCount, salonCount }
       </View>
       <Hairline />
       <Row wrap>
-        {Object.entries({ orderCount, average, unitCount, salonCount }).map(([name, value]) => (
+        {Object.entries(figures).map(([name, value]) => (
           <View key={name} style={styles.figure}>
             <Text variant="caption">{t(`stock.sales.${name}`)}</Text>
             <Text variant="heading">{value}</Text>
