@@ -15,7 +15,7 @@ export async function signIn(server, page, email) {
 
 /** From Choose Role to the location step, with its address typed. */
 export async function startApplication(page, role, name, pincode = '400 050') {
-  await press(page, role);
+  await press(page, new RegExp(`^${role}`));
   await fill(page, {
     'Business name': name,
     'Contact person': 'Meera Shah',

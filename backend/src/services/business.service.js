@@ -59,7 +59,8 @@ export async function saveBusiness(business, changes) {
       ...changes,
       ...(isInMarket && { marketRevision: await nextMarketRevision() }),
       waitingSince: isWaiting ? (business.waitingSince ?? new Date()) : null,
-      searchWords: businessSearchWords(next),
+      // The queue shows a revision's values, so they must be found too.
+      searchWords: [...new Set([next, withRevision(next)].flatMap(businessSearchWords))],
       updatedAt: new Date(),
       $inc: { version: 1 },
     },

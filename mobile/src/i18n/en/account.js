@@ -9,7 +9,7 @@ export default {
   signIn: {
     tagline: 'Salon supplies, from the brand to your door.',
     for: {
-      brand: 'Brands list once and reach every wholesaler',
+      brand: 'Brands reach every wholesaler',
       wholesaler: 'Wholesalers set discounts and take orders',
       salon: 'Salons compare nearby prices and reorder',
     },
@@ -53,7 +53,7 @@ export default {
     needs: 'Registering takes about three minutes. Keep your GSTIN and a licence at hand.',
     salon: 'Buy from wholesalers near you',
     wholesaler: 'Stock brands and supply salons',
-    brand: 'List your products for wholesalers',
+    brand: 'Sell through wholesalers',
     unfinished: 'Your registration of {{name}} is saved on this device.',
     resume: 'Continue registration',
   },

@@ -39,7 +39,7 @@ export function ChooseRoleScreen({ navigation }) {
       {COMMONEST_FIRST.map(role => (
         <Card
           key={role}
-          label={t(`roles.${role}`)}
+
           chosen={role === chosen}
           onPress={() => choose(role)}
           style={styles.role}

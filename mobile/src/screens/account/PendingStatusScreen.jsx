@@ -75,7 +75,16 @@ export function PendingStatusScreen({ navigation }) {
         >
           <BusinessFacts
             business={business}
-            fields={['name', 'type', 'contactName', 'phone', 'taxId', 'address', 'pincode']}
+            fields={[
+              'name',
+              'type',
+              'taxId',
+              'contactName',
+              'phone',
+              'address',
+              'pincode',
+              'location',
+            ]}
           />
           <DocumentThumbs keys={business.documents} />
         </Section>

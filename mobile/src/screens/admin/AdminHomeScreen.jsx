@@ -16,25 +16,20 @@ import { IconTile } from '../account/RoleIcon';
 
 function QueueTile({ name, icon, count, onPress }) {
   const { t } = useTranslation();
-  const title = t(`account.home.${name}.title`);
   return (
-    <Card
-      label={t('common.waitingCount', { name: title, count: count ?? 0 })}
-      onPress={onPress}
-      style={styles.tile}
-    >
+    <Card onPress={onPress} style={styles.tile}>
+      <Stack gap="none">
+        <Text variant="heading">{t(`account.home.${name}.title`)}</Text>
+        <Text variant="caption">
+          {t(count === 0 ? 'account.home.clear' : `account.home.${name}.text`)}
+        </Text>
+      </Stack>
       <Row between>
         <IconTile icon={icon} tone={count ? 'accent' : 'neutral'} />
         <Text variant="hero" tone={count ? 'accent' : 'neutral'}>
           {count ?? '–'}
         </Text>
       </Row>
-      <Stack gap="none">
-        <Text variant="heading">{title}</Text>
-        <Text variant="caption">
-          {t(count === 0 ? 'account.home.clear' : `account.home.${name}.text`)}
-        </Text>
-      </Stack>
     </Card>
   );
 }
@@ -103,5 +98,13 @@ export function AdminHomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: space.md, borderRadius: corners.lg },
+  // Reversed, so that a screen reader says the title before the count.
+  tile: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: space.md,
+    borderRadius: corners.lg,
+  },
 });

@@ -16,7 +16,7 @@ const COMPARED = [
   'location',
   'documents',
 ];
-const LONG = ['name', 'address'];
+const LONG = ['name', 'type', 'taxId', 'address'];
 
 export const formatPin = ({ lat, lng }) => `${lat}, ${lng}`;
 
@@ -32,7 +32,7 @@ export function BusinessFacts({ business, fields }) {
   return (
     <Row wrap top gap="md">
       {fields.map(field => (
-        <View key={field} style={LONG.includes(field) ? styles.whole : styles.half}>
+        <View key={field} style={[styles.half, LONG.includes(field) && styles.long]}>
           <Fact label={t(`account.fields.${field}`)}>{textOf(business, field)}</Fact>
         </View>
       ))}
@@ -55,6 +55,7 @@ export function BusinessChanges({ before, after }) {
 }
 
 const styles = StyleSheet.create({
-  whole: { width: '100%' },
-  half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  half: { flexGrow: 1, flexBasis: '45%', minWidth: 140 },
+  // On a phone, this leaves no room for another beside it.
+  long: { minWidth: 240 },
 });

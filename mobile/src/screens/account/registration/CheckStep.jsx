@@ -33,7 +33,7 @@ export function CheckStep({ values, centre, files, goTo }) {
       <Section {...headingOf(0)}>
         <BusinessFacts
           business={business}
-          fields={['name', 'type', 'contactName', 'phone', 'taxId']}
+          fields={['name', 'type', 'taxId', 'contactName', 'phone']}
         />
         <TaxIdWarning taxId={values.taxId} />
       </Section>

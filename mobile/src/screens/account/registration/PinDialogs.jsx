@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 
 const pincodeOnly = businessFields.pick({ pincode: true });
 
-/** `onChoose` gets `{ lat, lng }`. Children are a function of the form. */
+/** `onChoose` gets `{ lat, lng }`. Its children are a function of the form. */
 export function CoordinatesDialog({ initial, onChoose, children, ...dialog }) {
   const { t } = useTranslation();
   const form = useSchemaForm(
