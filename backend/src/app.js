@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import compression from 'compression';
 import cookieParser from 'cookie-parser';
 import express from 'express';
 import expressStaticGzip from 'express-static-gzip';
@@ -53,6 +54,7 @@ function mountApi(app) {
       route.who !== ANYONE && [guard(route), limitUser],
       route.signIn ? limitSignIns : route.who === ANYONE && route.method !== 'GET' && limitAddress,
       route.upload ? upload : route.method !== 'GET' && readJson,
+      route.compress && compression(),
     ];
     app[route.method.toLowerCase()](route.path, steps.flat().filter(Boolean), answer(route));
   }

@@ -18,7 +18,7 @@ const MB = 1024 * 1024;
 
 const bench = openWorkbench();
 const server = await bench.serve({ LOG_LEVEL: 'debug' });
-const { market, salon, wholesaler, offers } = await openShop(server);
+const { market, brand, salon, wholesaler, offers } = await openShop(server);
 const MONGODB_URI = localUri(await readAccess(server.dataDir));
 
 /** Writes a new self-signed pair over the last one, and gives the certificate. */
@@ -113,6 +113,15 @@ test('a request is refused past 256 kB of JSON, 16 kB of address or a 5 MB file'
   const upload = bytes => salon.post('/files', fileForm(pdfOf(bytes), { purpose: 'document' }));
   await upload(5 * MB);
   await refused(upload(5 * MB + 1), 413, 'too_large');
+});
+
+test('a long import preview is sent compressed', async () => {
+  const rows = Array.from({ length: 50 }, (_, n) => `Hair oil ${n},OIL-${n},250`);
+  const sheet = fileForm(['Name,SKU,MRP', ...rows].join('\n'));
+  const { headers, body } = await brand.call('POST', '/imports', sheet, {
+    'accept-encoding': 'gzip',
+  });
+  assert.deepEqual([headers.get('content-encoding'), body.rows.length], ['gzip', 50]);
 });
 
 test('an account stores 100 MB of documents, however many uploads arrive at once', async () => {
