@@ -1,7 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { gzipSync } from 'node:zlib';
 import chardet from 'chardet';
-import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import { readDelimited } from './read-delimited.js';
 import { MAX_SHEET_ROWS, tooManyRows, tooMuchInside, unreadable } from './refusals.js';
@@ -31,6 +30,7 @@ async function sheetsIn(bytes) {
   }
   const text = decode(bytes);
   if (text.startsWith('%PDF') || text.includes('\0')) {
+    const { fileTypeFromBuffer } = await import('file-type');
     const { ext } = (await fileTypeFromBuffer(bytes).catch(() => null)) ?? {};
     const what = ext ? `a ${ext.toUpperCase()} file` : 'not a spreadsheet';
     throw unreadable(`This is ${what}. Choose an Excel (.xlsx, .xls) or CSV file.`);
