@@ -75,6 +75,8 @@ export default {
     payment: 'Prices include GST. You pay {{name}} directly, not through SalonSetu.',
     place: 'Place order',
     placed: 'Order {{number}} placed',
+    placedEarlier: 'Order {{number}} was placed without your later changes',
+    failed: 'Check your cart with {{name}}. {{why}}',
     fix: '{{name}}: {{fault}}',
     discard: 'Empty this cart',
     discardTitle: 'Empty this cart?',

@@ -14,21 +14,22 @@ import { LineMessage } from './LineMessage';
 /** An offer's price, with its stock and any minimum beneath. */
 export function OfferTerms({ offer }) {
   const { t } = useTranslation();
-  const terms = [
-    offer.stock > 0 && t('shop.inStock', { stock: offer.stock }),
-    offer.minQty > 1 && t('shop.minimum', { minQty: offer.minQty }),
-  ];
   return (
     <Stack gap="none">
       <Price paise={offer.unitPricePaise} mrpPaise={offer.mrpPaise} />
-      <Text variant="caption">
+      <Row wrap style={styles.terms}>
         {offer.discountPct > 0 && (
           <Text variant="label" tone="green">
-            {`${t('common.off', { pct: offer.discountPct })}  `}
+            {t('common.off', { pct: offer.discountPct })}
           </Text>
         )}
-        {terms.filter(Boolean).join(' · ')}
-      </Text>
+        {offer.stock > 0 && (
+          <Text variant="caption">{t('shop.inStock', { stock: offer.stock })}</Text>
+        )}
+        {offer.minQty > 1 && (
+          <Text variant="label">{t('shop.minimum', { minQty: offer.minQty })}</Text>
+        )}
+      </Row>
     </Stack>
   );
 }
@@ -87,4 +88,4 @@ export function BuyRow({ offer, name = offer.name, starter, children }) {
   );
 }
 
-const styles = StyleSheet.create({ beside: { flex: 1, minWidth: 100 } });
+const styles = StyleSheet.create({ beside: { flex: 1, minWidth: 100 }, terms: { rowGap: 0 } });

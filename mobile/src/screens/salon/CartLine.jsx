@@ -21,7 +21,7 @@ export const CartLine = memo(function CartLine({ wholesalerId, line }) {
     <Card>
       <Row top gap="none">
         <Stack grow>
-          <ProductSummary product={line} />
+          <ProductSummary product={line} lines={0} />
         </Stack>
         <IconButton
           icon="close"

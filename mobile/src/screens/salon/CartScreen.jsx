@@ -110,12 +110,18 @@ function Cart({ wholesalerId, navigation }) {
   }, [isExplained, reset]);
 
   const showOrder = ({ id }) => navigation.replace('OrderDetail', { id });
-  function onSuccess({ order, isEarlier }) {
-    if (isEarlier) return;
-    toast.success(t('shop.cart.placed', { number: order.number }));
-    showOrder(order);
+  // The salon may have left this screen by the time that a slow answer comes.
+  function onPlaced({ order, isEarlier }) {
+    toast.success(
+      t(isEarlier ? 'shop.cart.placedEarlier' : 'shop.cart.placed', { number: order.number }),
+    );
+    if (!isEarlier && navigation.isFocused()) showOrder(order);
   }
-  const place = () => placing.mutate(undefined, { onSuccess, onError: () => recheck() });
+  function onFailed(error) {
+    if (navigation.isFocused()) recheck();
+    else toast.error(t('shop.cart.failed', { name: cart.wholesalerName, why: error.message }));
+  }
+  const place = () => placing.mutateAsync().then(onPlaced, onFailed);
   const earlier = placing.data?.isEarlier && placing.data.order;
 
   return (

@@ -19,15 +19,17 @@ import { BuyRow, OfferTerms } from './BuyRow';
 import { CartBar } from './CartBar';
 
 // The offers are what the salon came for, so a long description waits behind a tap.
-const PREVIEW_LENGTH = 140;
+const PREVIEW_LENGTH = 90;
 
 function Description({ text }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const isLong = text.length > PREVIEW_LENGTH;
+  const letters = [...text];
+  const isLong = letters.length > PREVIEW_LENGTH * 1.5;
+  const preview = letters.slice(0, PREVIEW_LENGTH).join('').replace(/\s+/g, ' ').trimEnd();
   return (
     <Stack gap="none">
-      <Text lines={isLong && !isOpen ? 2 : undefined}>{text}</Text>
+      <Text>{isLong && !isOpen ? `${preview}…` : text}</Text>
       {isLong && (
         <Button
           look="quiet"

@@ -16,8 +16,9 @@ import { SortChip } from './SortChip';
 function ShelfRow({ item, navigation }) {
   return (
     <Card>
+      {/* Never cut short, since shades may differ only in the last word. */}
       <Tappable onPress={() => navigation.navigate('ProductOffers', { id: item.productId })}>
-        <ProductSummary product={item} />
+        <ProductSummary product={item} lines={0} />
       </Tappable>
       <BuyRow offer={item}>
         <OfferTerms offer={item} />
@@ -26,14 +27,14 @@ function ShelfRow({ item, navigation }) {
   );
 }
 
-export function ShelfScreen({ route, navigation }) {
+function Shelf({ id, navigation }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const [categoryId, setCategoryId] = useState();
   const [brand, setBrand] = useState();
   const [sort, setSort] = useState();
-  const shelf = useShelf(route.params.id, { q, categoryId, brandId: brand?.id, sort });
-  const cart = useCart(route.params.id);
+  const shelf = useShelf(id, { q, categoryId, brandId: brand?.id, sort });
+  const cart = useCart(id);
   const { wholesaler } = shelf;
   const empty = wholesaler
     ? { title: t('shop.shelf.empty'), text: t('shop.shelf.emptyText') }
@@ -62,4 +63,8 @@ export function ShelfScreen({ route, navigation }) {
       />
     </Screen>
   );
+}
+
+export function ShelfScreen({ route, navigation }) {
+  return <Shelf key={route.params.id} id={route.params.id} navigation={navigation} />;
 }

@@ -4,8 +4,8 @@ import { qtyToBuy } from '#domain/carts.js';
 import { formatRupees } from '#domain/money.js';
 import { useOrdersOnTheirWay, useSupply } from '../../api/shopping';
 import { Button, IconButton } from '../../components/Button';
-import { Card, LinkRow, Tappable } from '../../components/Card';
-import { Hairline, Row } from '../../components/Layout';
+import { Card, Tappable } from '../../components/Card';
+import { Hairline, Row, Stack } from '../../components/Layout';
 import { ListControls, PagedList } from '../../components/PagedList';
 import { Pill, StatusPill } from '../../components/Pill';
 import { ProductSummary } from '../../components/Product';
@@ -41,19 +41,19 @@ function OnItsWay({ navigation }) {
           onPress={() => goToTab(navigation, 'Orders')}
         />
       </Row>
-      <Card>
-        {orders.items.map(order => (
-          <LinkRow
-            key={order.id}
-            icon="truck-outline"
-            title={order.number}
-            text={`${order.wholesalerName} · ${formatRupees(order.totalPaise)}`}
-            onPress={() => navigation.navigate('OrderDetail', { id: order.id })}
-          >
+      {orders.items.map(order => (
+        <Card key={order.id} onPress={() => navigation.navigate('OrderDetail', { id: order.id })}>
+          <Row>
+            <Stack gap="none" grow>
+              <Text variant="strong" lines={1}>
+                {order.wholesalerName}
+              </Text>
+              <Text variant="caption">{`${order.number} · ${formatRupees(order.totalPaise)}`}</Text>
+            </Stack>
             <StatusPill status={order.status} />
-          </LinkRow>
-        ))}
-      </Card>
+          </Row>
+        </Card>
+      ))}
     </>
   );
 }
@@ -84,7 +84,7 @@ function PurchaseRow({ item, navigation }) {
   return (
     <Card>
       <Tappable onPress={() => navigation.navigate('ProductOffers', { id: item.id })}>
-        <ProductSummary product={item} />
+        <ProductSummary product={item} lines={0} />
       </Tappable>
       <Row wrap between>
         <Text variant="caption">

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useWholesalers } from '../../api/shopping';
 import { Card, LinkRow } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
-import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { useCart } from '../../storage/carts';
 
@@ -17,16 +16,18 @@ function WholesalerRow({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useCart(item.id).lines.length;
+  const facts = [
+    t('shop.away', { km: item.distanceKm }),
+    count > 0 && t('shop.wholesalers.inCart', { count }),
+  ];
   return (
     <Card>
       <LinkRow
         icon="storefront-outline"
         title={item.name}
-        text={t('shop.away', { km: item.distanceKm })}
+        text={facts.filter(Boolean).join(' · ')}
         onPress={() => navigation.navigate('Shelf', { id: item.id })}
-      >
-        {count > 0 && <Pill tone="accent" label={t('shop.wholesalers.inCart', { count })} />}
-      </LinkRow>
+      />
     </Card>
   );
 }
