@@ -110,9 +110,6 @@ export default {
     unfinished: 'The account is erased, but not yet all its traces. Complete the deletion again.',
   },
   profile: {
-    contact: 'Contact',
-    taxId: 'GSTIN',
-    address: 'Address',
     waiting: 'Changes in review',
     rejected: 'Changes not approved',
     hasPassword: 'Change it',

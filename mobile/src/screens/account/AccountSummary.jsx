@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Fact, Section } from '../../components/Card';
+import { Section } from '../../components/Card';
 import { Hairline, Row, Stack } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { BusinessFacts } from './registration/BusinessFacts';
+
+const FACTS = ['contactName', 'phone', 'address', 'pincode', 'taxId'];
 
 /** Who an account is, for its owner or an admin. Children are further pills. */
 export function AccountSummary({ user, business, children }) {
@@ -24,13 +27,7 @@ export function AccountSummary({ user, business, children }) {
       {business && (
         <>
           <Hairline />
-          <Fact label={t('admin.profile.contact')}>
-            {`${business.contactName} · ${business.phone}`}
-          </Fact>
-          <Fact label={t('admin.profile.taxId')}>{business.taxId}</Fact>
-          <Fact label={t('admin.profile.address')}>
-            {`${business.address}, ${business.pincode}`}
-          </Fact>
+          <BusinessFacts business={business} fields={FACTS} />
         </>
       )}
     </Section>
