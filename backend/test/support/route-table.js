@@ -129,6 +129,7 @@ export const ROUTE_TABLE = {
   'POST /offers': [any('wholesaler'), async cast => ({ body: { ...terms, productId: (await product(cast)).id } })],
   'POST /offers/bulk': [any('wholesaler'), async cast => ({ body: { ...terms, productIds: [(await product(cast)).id] } })],
   'POST /offers/turn-back-on': [any('wholesaler')],
+  'POST /offers/confirm-discounts': [any('wholesaler')],
   'PATCH /offers/:id': [own('wholesaler'), on(offer, terms)],
   'POST /offers/:id/stock': [own('wholesaler'), on(offer, { delta: 1 })],
   'GET /sales': [any('wholesaler')],
