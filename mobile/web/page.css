@@ -21,7 +21,12 @@ body,
   visibility: hidden;
 }
 
-:focus-visible {
+/* Inputs show their focus in their own border. */
+:focus-visible:not(input, textarea) {
   outline: 2px solid #1f55e0;
   outline-offset: -2px;
+}
+
+input[role='searchbox'] {
+  outline: none;
 }

@@ -98,6 +98,8 @@ export function MoneyField(props) {
   return <NumberField prefix="₹" read={parseRupees} write={writeRupees} {...props} />;
 }
 
+const TRACK = { false: colors.line, true: colors.accent };
+
 export function SwitchField({ form, name, label, hint, disabled }) {
   const { field } = useController({ control: form.control, name });
   return (
@@ -110,6 +112,7 @@ export function SwitchField({ form, name, label, hint, disabled }) {
         aria-label={label}
         value={Boolean(field.value)}
         onValueChange={field.onChange}
+        trackColor={TRACK}
         disabled={disabled}
       />
     </Row>

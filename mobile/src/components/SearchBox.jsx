@@ -59,6 +59,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH,
     paddingVertical: 0,
-    outlineWidth: 0,
   },
 });
