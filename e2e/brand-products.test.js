@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import mongoose from 'mongoose';
 import { act } from '../backend/test/support/market.js';
 import { plainPicture } from '../backend/test/support/pictures.js';
 import { eventually } from '../backend/test/support/server.js';
@@ -68,6 +69,7 @@ test('a brand lists a product with ordered images, then duplicates it for the ne
   await press(page, 'Remove image 1');
   await server.loseReply('POST /products');
   await press(page, 'Submit');
+  // Chromium may itself resend a request whose connection was cut.
   await button(page, 'Retry').or(text(page, 'Pending · 1')).first().waitFor();
   if (await button(page, 'Retry').isVisible()) await press(page, 'Retry');
 
@@ -138,6 +140,27 @@ test('leaving with unsaved changes asks first, and a draft can be deleted', asyn
   await press(page, 'Delete draft');
   await confirm(page, 'Delete');
   await see(page, 'List your first product');
+});
+
+test('what was typed survives a restart and an expired sign-in', async () => {
+  const brand = await market.member('brand');
+  const page = await app.visitAs(brand, 'products/new');
+  page.on('dialog', question => question.accept());
+  await field(page, 'Name').fill('Half-typed Serum');
+  await page.reload();
+  await see(page, 'what you had typed');
+  await holds(page, 'Name', 'Half-typed Serum');
+
+  await (
+    await server.database()
+  )
+    .collection('sessions')
+    .deleteMany({ userId: new mongoose.Types.ObjectId(brand.user.id) });
+  // Any request finds the sign-in gone, and one in the background may have done so already.
+  await button(page, 'Save draft').evaluateAll(([save]) => save?.click());
+  await seeNo(page, 'New product');
+  const kept = await page.evaluate(() => Object.values(localStorage).join());
+  assert.match(kept, /Half-typed Serum/);
 });
 
 test('a rejected revision is resumed beside the live version, then withdrawn', async () => {

@@ -86,6 +86,8 @@ export default {
     waiting: 'Waiting for review',
     duplicate: 'Duplicate',
     copied: 'Copied from “{{name}}”. Change the shade or size, and give it its own SKU.',
+    restored: 'Here is what you had typed and not saved last time.',
+    startOver: 'Start over',
     check: 'Check: {{fields}}',
     save: 'Save',
     saveDraft: 'Save draft',

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PRODUCT_ACTIONS } from '#domain/products.js';
+import { changedFields, withRevision } from '#domain/changes.js';
+import { PRODUCT_ACTIONS, PRODUCT_FIELDS } from '#domain/products.js';
 import { useProduct, useProductAction, useSaveProduct } from '../../api/products';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
@@ -27,7 +28,9 @@ function savedMessage({ status, pendingRevision }) {
 /** Says near the buttons what is wrong in a part of the form that may be scrolled away. */
 function Holdups({ errors, uploads }) {
   const { t } = useTranslation();
-  const fields = Object.keys(errors).map(field => t(`products.fields.${field}`, field));
+  const fields = PRODUCT_FIELDS.filter(field => errors[field]).map(field =>
+    t(`products.fields.${field}`),
+  );
   const failed = uploads.some(upload => upload.error);
   const text = [
     fields.length > 0 && t('products.editor.check', { fields: fields.join(', ') }),
@@ -69,7 +72,7 @@ function Editor({ product, template }) {
       {...props}
     />
   );
-  const hasNothingToSend = !canSubmit && !editor.isUnsaved && !product.rejectedRevision;
+  const hasNothingToSend = !canSubmit && !changedFields(withRevision(product), values);
   const saveLabel = product?.status === 'rejected' ? 'save' : 'saveDraft';
   const footer = (
     <>
@@ -109,6 +112,15 @@ function Editor({ product, template }) {
         )
       }
     >
+      {editor.isRestored && (
+        <Notice text={t('products.editor.restored')}>
+          <Button
+            look="secondary"
+            label={t('products.editor.startOver')}
+            onPress={() => editor.startOver(product)}
+          />
+        </Notice>
+      )}
       {product && <StandingNotice product={product} />}
       {template && <Notice text={t('products.editor.copied', { name: template.name })} />}
       {isLive && <LiveBesideRevision live={product} revision={latestValues(product)} />}

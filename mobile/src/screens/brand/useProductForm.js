@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { changedFields, pick, withRevision } from '#domain/changes.js';
@@ -5,6 +6,7 @@ import { missingForReview, PRODUCT_FIELDS } from '#domain/products.js';
 import { newProduct } from '#domain/schemas/product.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { differingFields } from '../products/ProductChanges';
+import { unsentCopyAt, useUnsentCopy } from './useUnsentCopy';
 
 const BLANK = {
   name: '',
@@ -20,6 +22,9 @@ const BLANK = {
 export const latestValues = product =>
   pick({ ...BLANK, ...withRevision({ ...product, ...product?.rejectedRevision }) }, PRODUCT_FIELDS);
 
+const conflictBetween = (saved, typed, followed = []) =>
+  changedFields(saved, typed) && { saved, typed, followed };
+
 /**
  * The editor's form. When a newer version of `product` arrives, untouched fields follow it, typed
  * ones stay, and `conflict` holds both until it is dismissed. While `isSaving`, it waits.
@@ -27,24 +32,31 @@ export const latestValues = product =>
 export function useProductForm({ product, template, isSaving }) {
   const [base, setBase] = useState(product);
   const [start, setStart] = useState(() => latestValues(product ?? template));
-  const [conflict, setConflict] = useState(null);
-  const form = useSchemaForm(newProduct, start);
+  const route = useRoute();
+  const [restored, setRestored] = useState(() => unsentCopyAt(route));
+  const [conflict, setConflict] = useState(
+    () => restored?.version < product?.version && conflictBetween(start, restored.typed),
+  );
+  const form = useSchemaForm(newProduct, { ...start, ...restored?.typed });
   const values = useWatch({ control: form.control });
+  const typedIn = current => pick(current, differingFields(start, current));
+  const typed = typedIn(values);
+  const isUnsaved = Object.keys(typed).length > 0;
+  useUnsentCopy(isUnsaved ? { version: base?.version, typed } : undefined);
 
-  /** Carries on from this version, with `typed` values laid over it. */
-  function rebase(version, typed) {
-    const saved = latestValues(version);
+  /** Carries on from this version, with `kept` values laid over it. */
+  function rebase(version, kept) {
+    const saved = latestValues(version ?? template);
     setBase(version);
     setStart(saved);
-    form.reset({ ...saved, ...typed });
+    form.reset({ ...saved, ...kept });
+    if (!kept) setRestored(undefined);
   }
 
-  const typedSoFar = () => pick(form.getValues(), differingFields(start, form.getValues()));
-
   const followProduct = useEffectEvent(() => {
-    const [saved, typed] = [latestValues(product), typedSoFar()];
+    const saved = latestValues(product);
     const followed = differingFields(start, saved).filter(field => !(field in typed));
-    if (changedFields(saved, typed)) setConflict({ saved, typed, followed });
+    setConflict(conflictBetween(saved, typed, followed));
     rebase(product, typed);
   });
   const isBehind = product?.version > base?.version && !isSaving;
@@ -69,9 +81,10 @@ export function useProductForm({ product, template, isSaving }) {
   return {
     form,
     values,
-    isUnsaved: differingFields(start, values).length > 0,
+    isUnsaved,
+    isRestored: Boolean(restored) && isUnsaved,
     saveWith,
-    keepTyping: version => rebase(version, typedSoFar()),
+    keepTyping: version => rebase(version, typedIn(form.getValues())),
     startOver: version => rebase(version),
     conflict,
     dismissConflict: () => setConflict(null),
