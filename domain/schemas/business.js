@@ -34,7 +34,7 @@ export const businessFields = z.object({
   contactName: requiredText(120, 'Enter the contact person’s name.'),
   phone: z
     .string(PHONE_MESSAGE)
-    .overwrite(text => indianPhone(withoutGaps(text)))
+    .overwrite(text => indianPhone(withoutGaps(text).replace(/[()]/g, '')))
     .min(1, PHONE_MESSAGE),
   taxId: z
     .string(TAX_ID_MESSAGE)
