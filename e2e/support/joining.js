@@ -26,7 +26,8 @@ export async function startApplication(page, role, name, pincode = '400 050') {
   await fill(page, { Address: '12 Hill Road, Bandra West, Mumbai', Pincode: pincode });
 }
 
-export const attach = (page, file) => chooseFile(page, button(page, 'Choose a file'), file);
+export const attach = (page, file, scope = page) =>
+  chooseFile(page, button(scope, 'Choose a file'), file);
 
 /** From the location step to the last one. */
 export async function attachLicence(page) {
