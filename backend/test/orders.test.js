@@ -129,8 +129,10 @@ test('a suggestion may go below the minimum, and stands until the lines change',
 
   const noted = await edit(salon, await ask(2), undefined, { note: 'Back door' });
   assert.equal(noted.editRequest.reason, reason);
+  assert.deepEqual(await salon.get('/orders/counts'), { awaitingSalon: 1 });
   await refused(edit(salon, noted, [[offers[0], 1]]), 422, 'below_minimum');
   const taken = await edit(salon, noted, [[offers[0], 2]]);
+  assert.deepEqual((await salon.get('/orders?awaitingSalon=true')).items, []);
   assert.deepEqual([taken.editRequest, taken.note], [null, 'Back door']);
   assert.equal((await actOnOrder(wholesaler, taken, 'accept')).status, 'accepted');
 });

@@ -65,6 +65,7 @@ export const Order = defineModel(
   [
     [{ number: 1 }, { unique: true }],
     [{ salonId: 1, ...NEWEST }],
+    [{ salonId: 1, status: 1, ...NEWEST }],
     [{ wholesalerId: 1, ...NEWEST }],
     [{ wholesalerId: 1, status: 1, ...NEWEST }],
     [{ status: 1, ...NEWEST }],

@@ -13,10 +13,14 @@ export const ordersOf = ({ role, business }) =>
 
 const needingAttention = () => ({ attentionAt: { ...IS_DATE, $lte: new Date() } });
 
-function selection({ attention, problem }) {
+const AWAITING_SALON = {
+  $or: [{ status: 'delivered' }, { status: 'placed', editRequest: { $ne: null } }],
+};
+
+function selection({ attention, problem, awaitingSalon }) {
   if (attention) return { filter: needingAttention(), sort: { attentionAt: 1 } };
   if (problem) return { filter: { problemAt: IS_DATE }, sort: { problemAt: -1 } };
-  return { sort: { createdAt: -1 } };
+  return { filter: awaitingSalon && AWAITING_SALON, sort: { createdAt: -1 } };
 }
 
 export function orderPage(actor, query) {
@@ -41,9 +45,11 @@ export function orderPage(actor, query) {
 
 const countOf = filter => Order.countDocuments(filter).limit(MAX_TAB_COUNT);
 
-/** A party's orders by tab. For an admin, those that need attention. */
+/** A wholesaler's orders by tab. For a salon or an admin, those that wait for them. */
 export async function orderCounts(actor) {
   if (actor.role === 'admin') return { attention: await countOf(needingAttention()) };
+  if (actor.role === 'salon')
+    return { awaitingSalon: await countOf({ ...ordersOf(actor), ...AWAITING_SALON }) };
   const counts = Object.entries(ORDER_TABS).map(async ([tab, statuses]) => [
     tab,
     await countOf({ ...ordersOf(actor), status: { $in: statuses } }),

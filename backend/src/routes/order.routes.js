@@ -19,6 +19,7 @@ const filters = searching.extend({
   wholesalerId: id.optional(),
   attention: flag,
   problem: flag,
+  awaitingSalon: flag,
   view: z.enum(['whole', 'summary']).default('whole'),
 });
 

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { OPEN_ORDER_STATUSES } from '#domain/orders.js';
 import { useMe } from './account';
@@ -7,6 +7,7 @@ import { useIsOnline } from './connection';
 import { keyOf, useList, useRecord, useWrite } from './hooks';
 
 const SAVED_AHEAD = 20;
+const MAX_OFFER_IDS = 100;
 // Order events reach only the two parties, so an admin's screens look again by themselves.
 const ADMIN_POLL_MS = 60_000;
 
@@ -16,23 +17,27 @@ export const useOrderRole = () => useMe().data?.user.role;
 
 const usePolling = () => ({ refetchInterval: useOrderRole() === 'admin' && ADMIN_POLL_MS });
 
-export const useOrderCounts = options =>
-  useRecord('/orders/counts', {}, { ...usePolling(), ...options });
+export const useOrderCounts = () => useRecord('/orders/counts', {}, usePolling());
 
-/** The count on the Orders tab: new orders for a wholesaler, and stuck ones for an admin. */
+/** The count on the Orders tab: those that wait for this reader. */
 export function useOrdersBadge() {
-  const enabled = useOrderRole() !== 'salon';
-  const counts = useOrderCounts({ enabled }).data;
-  return enabled ? (counts?.new ?? counts?.attention) : 0;
+  const counts = useOrderCounts().data;
+  return counts?.new ?? counts?.awaitingSalon ?? counts?.attention;
 }
 
-export const useOrders = (filter, options) =>
-  useList('/orders', { ...filter, view: 'summary' }, { ...usePolling(), ...options });
+/** One tab's rows never stand in for another's while that loads. */
+export const useOrders = filter =>
+  useList(
+    '/orders',
+    { ...filter, view: 'summary' },
+    { ...usePolling(), ...(!filter.q && { placeholderData: undefined }) },
+  );
 
 /** Fetches a list's open orders whole, one by one, so that their lines can be read offline. */
 export function useSaveOpenOrders(summaries) {
   const client = useQueryClient();
-  const isWanted = [useIsOnline(), useOrderRole() !== 'admin'].every(Boolean);
+  const role = useOrderRole();
+  const isWanted = useIsOnline() && role !== 'admin';
   useEffect(() => {
     let isStopped = !isWanted;
     const open = summaries.filter(({ status }) => OPEN_ORDER_STATUSES.includes(status));
@@ -49,7 +54,7 @@ export function useSaveOpenOrders(summaries) {
   }, [client, summaries, isWanted]);
 }
 
-export const useOrder = id => useRecord(`/orders/${id}`);
+export const useOrder = id => useRecord(`/orders/${id}`, {}, usePolling());
 
 /** The newest copy of an order that any saved list holds. It may lack lines and history. */
 export function useListedOrder(id) {
@@ -68,6 +73,14 @@ export const useOrderAction = id =>
         ? api.patch(`/orders/${id}`, body)
         : api.post(`/orders/${id}/${action}`, body),
     { collection: '/orders' },
+  );
+
+/** Today's terms of the offers in an edit. Those that are no longer offered are left out. */
+export const useTodaysOffers = ids =>
+  useRecord(
+    '/browse/offers',
+    { ids: ids.slice(0, MAX_OFFER_IDS) },
+    { placeholderData: keepPreviousData, gcTime: 0, meta: { persist: false } },
   );
 
 /** Lines as an edit sends them. */

@@ -9,8 +9,10 @@ import { detailScreen } from '../../components/ListBesideDetail';
 import { Notice, WriteError } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { hasData, MissingData, StaleNotice } from '../../components/States';
+import { Text } from '../../components/Text';
+import { ReorderButton } from '../salon/ReorderButton';
 import { ActionDialog } from './ActionDialog';
-import { hasFooter, OrderFooter } from './OrderFooter';
+import { hasFooter, leadsToReorder, OrderFooter } from './OrderFooter';
 import { OrderHeading } from './OrderCard';
 import { OrderLines, OrderTotal } from './OrderLines';
 import { OrderNotices } from './OrderNotices';
@@ -47,14 +49,14 @@ function WholeOrder({ order, role }) {
   return (
     <>
       {order.note ? (
-        <Notice
-          tone="neutral"
-          icon="note-text-outline"
-          title={t('orders.note')}
-          text={order.note}
-        />
+        <Section title={t('orders.note')}>
+          <Text selectable>{order.note}</Text>
+        </Section>
       ) : null}
-      <OrderLines order={order}>{role !== 'admin' && <SlipButton order={order} />}</OrderLines>
+      <OrderLines order={order}>
+        {role !== 'admin' && <SlipButton order={order} />}
+        {role === 'salon' && !leadsToReorder(order, role) && <ReorderButton order={order} />}
+      </OrderLines>
       {PARTIES_SHOWN_TO[role]?.map(side => (
         <OrderParty key={side} order={order} side={side} />
       ))}

@@ -36,7 +36,7 @@ function OrderEditor({ order, navigation }) {
   const [isAdding, setIsAdding] = useState(false);
   const wanted = draft.lines.filter(line => line.qty > 0);
   const obstacle = obstacleTo(order, wanted);
-  const unsaved = form.formState.isDirty || draft.isChanged;
+  const { isDirty } = form.formState;
 
   const save = form.submitTo(async values => {
     await write.mutateAsync({
@@ -63,7 +63,7 @@ function OrderEditor({ order, navigation }) {
       <Button
         writes
         label={t('orders.edit.save')}
-        disabled={Boolean(obstacle) || !unsaved}
+        disabled={Boolean(obstacle) || !(isDirty || draft.isChanged)}
         busy={write.isPending}
         onPress={save}
       />
@@ -97,7 +97,9 @@ function OrderEditor({ order, navigation }) {
       {isAdding && (
         <AddProductsDialog order={order} draft={draft} onClose={() => setIsAdding(false)} />
       )}
-      <LeaveWarning unsaved={unsaved && obstacle !== 'closed'} />
+      <LeaveWarning
+        unsaved={(isDirty || (draft.isTouched && draft.isChanged)) && obstacle !== 'closed'}
+      />
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { suggestedLines } from '#domain/order-edits.js';
-import { OPEN_ORDER_STATUSES, orderActionsFor } from '#domain/orders.js';
+import { orderActionsFor } from '#domain/orders.js';
 import { useIsOnline } from '../../api/connection';
 import { sentLines } from '../../api/orders';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Notice, WriteError } from '../../components/Notice';
 import { ReorderButton } from '../salon/ReorderButton';
+import { isShort } from './OrderLines';
 
 // In the order shown, with the way forward last, under the thumb.
 const LOOKS = {
@@ -21,25 +22,28 @@ const LOOKS = {
   deliver: 'primary',
   receive: 'primary',
 };
-const SHORT_LINES_NAMED = 2;
+const LONGEST_REFUSAL = 120;
 
-const canReorder = ({ status, lines }, role) =>
-  role === 'salon' && Boolean(lines) && ![...OPEN_ORDER_STATUSES, 'delivered'].includes(status);
+/** With nothing else for a salon to do, Reorder is the main action. */
+export const leadsToReorder = (order, role) =>
+  role === 'salon' && Boolean(order.lines) && orderActionsFor(order, role).length === 0;
 
 export const hasFooter = (order, role, { failure }) =>
-  Boolean(failure) || orderActionsFor(order, role).length > 0 || canReorder(order, role);
+  Boolean(failure) || orderActionsFor(order, role).length > 0 || leadsToReorder(order, role);
 
-/** Forty short lines would fill the screen, and the list above marks each of them. */
-export function ActionFailure({ actions: { failure, write } }) {
+function ActionFailure({ order, actions: { failure, write } }) {
   const { t } = useTranslation();
   if (!failure) return null;
   if (failure.code !== 'insufficient_stock') return <WriteError write={write} />;
-  const count = failure.details.length;
+  const count = order.lines?.filter(isShort).length;
+  if (!count) return null;
+  // Forty short lines would fill the screen, and the list above marks each of them.
+  const isLong = failure.message.length > LONGEST_REFUSAL;
   return (
     <Notice
       tone="rose"
       title={t('orders.notAccepted')}
-      text={count > SHORT_LINES_NAMED ? t('orders.short', { count }) : failure.message}
+      text={isLong ? t('orders.short', { count }) : failure.message}
     />
   );
 }
@@ -62,7 +66,7 @@ export function OrderFooter({ order, role, actions }) {
 
   return (
     <>
-      {!asking && <ActionFailure actions={actions} />}
+      {!asking && <ActionFailure order={order} actions={actions} />}
       <Row wrap>
         {Object.keys(LOOKS)
           .filter(action => allowed.includes(action))
@@ -77,6 +81,7 @@ export function OrderFooter({ order, role, actions }) {
               onPress={() => start(action)}
             />
           ))}
+        {leadsToReorder(order, role) && <ReorderButton look="primary" order={order} />}
       </Row>
       {suggestion ? (
         <Button
@@ -86,7 +91,6 @@ export function OrderFooter({ order, role, actions }) {
           onPress={() => tap('edit', { lines: sentLines(suggestion) })}
         />
       ) : null}
-      {canReorder(order, role) && <ReorderButton order={order} />}
     </>
   );
 }

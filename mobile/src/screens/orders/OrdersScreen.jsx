@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_TAB_COUNT, OPEN_ORDER_STATUSES, ORDER_TABS } from '#domain/orders.js';
 import { useOrderCounts, useOrderRole, useOrders, useSaveOpenOrders } from '../../api/orders';
@@ -8,6 +8,7 @@ import { ListBesideDetail } from '../../components/ListBesideDetail';
 import { ListControls, PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { useIsWide } from '../../hooks/useIsWide';
 import { goToTab } from '../../navigation/goToTab';
 import { OrderCard } from './OrderCard';
 import { OrderDetail } from './OrderDetailScreen';
@@ -16,13 +17,13 @@ const FILTERS = {
   ...Object.fromEntries(Object.entries(ORDER_TABS).map(([tab, status]) => [tab, { status }])),
   all: {},
   open: { status: OPEN_ORDER_STATUSES },
-  toConfirm: { status: ['delivered'] },
+  awaitingSalon: { awaitingSalon: true },
   attention: { attention: true },
   problems: { problem: true },
 };
 
 const TABS_OF_ROLE = {
-  salon: ['all', 'open', 'toConfirm', 'closed'],
+  salon: ['all', 'awaitingSalon', 'open', 'closed'],
   wholesaler: Object.keys(ORDER_TABS),
   admin: ['attention', 'all', 'problems', 'open', 'closed'],
 };
@@ -37,21 +38,26 @@ function OrderList({ openId, open }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const role = useOrderRole();
+  const isWide = useIsWide();
+  // A mouse cannot swipe a row of chips along.
+  const Chips = isWide ? Fragment : ChipRow;
   const tabs = TABS_OF_ROLE[role] ?? [];
-  const counts = useOrderCounts({ enabled: role !== 'salon' }).data;
+  const counts = useOrderCounts().data;
   const [q, setQ] = useState('');
   const asked = useRoute().params?.tab;
-  const usual = counts?.attention === 0 ? 'all' : tabs[0];
-  const tab = tabs.includes(asked) ? asked : usual;
+  // Settled once, so that the list does not change tabs under an admin who is reading it.
+  const [usual, setUsual] = useState(null);
+  if (counts && !usual) setUsual(counts.attention === 0 ? 'all' : tabs[0]);
+  const tab = tabs.includes(asked) ? asked : (usual ?? tabs[0]);
   // Whoever reads a number out does not know which tab it is in.
-  const orders = useOrders(q ? { q } : FILTERS[tab], q ? {} : { placeholderData: undefined });
+  const orders = useOrders(q ? { q } : FILTERS[tab]);
   useSaveOpenOrders(orders.items);
 
   const rowProps = useMemo(() => ({ openId, open }), [openId, open]);
   const options = tabs.map(value => ({
     value,
     label: t(`orders.tabs.${value}`),
-    count: role === 'salon' ? undefined : shownCount(counts?.[value]),
+    count: shownCount(counts?.[value]),
   }));
   const empty = {
     icon: 'clipboard-text-outline',
@@ -68,14 +74,15 @@ function OrderList({ openId, open }) {
       <ListControls>
         <SearchBox label={t('orders.search')} onSearch={setQ} />
         {q ? null : (
-          <ChipRow>
+          <Chips>
             <ChipChoice
+              wrap={isWide}
               label={t('orders.show')}
               options={options}
               value={tab}
               onChange={chosen => navigation.setParams({ tab: chosen })}
             />
-          </ChipRow>
+          </Chips>
         )}
       </ListControls>
       <PagedList

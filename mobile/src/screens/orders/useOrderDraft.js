@@ -1,25 +1,24 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { editedLine } from '#domain/order-edits.js';
-import { useRecord } from '../../api/hooks';
+import { editedLine, suggestedQty } from '#domain/order-edits.js';
+import { useTodaysOffers } from '../../api/orders';
 
 /**
- * The salon's unsaved quantities, laid over the order as it is now. `lines` keeps those set to
- * zero, so that they can be put back. `lineFor(offer)` is what a row of the shelf would be.
+ * The salon's unsaved quantities, laid over the order as it is now, and starting from what the
+ * wholesaler suggested. `lines` keeps the order's own even at zero, so that they can be put back.
+ * `lineFor(offer)` is what a row of the shelf would be.
  */
 export function useOrderDraft(order) {
   const [quantities, setQuantities] = useState({});
+  // A suggestion that comes in the middle of an edit is shown, and moves no quantity.
+  const [opened] = useState(order);
   const [added, setAdded] = useState({});
   const placed = Object.fromEntries(order.lines.map(line => [line.offerId, line]));
-  const qtyOf = id => quantities[id] ?? placed[id]?.qty ?? 0;
-  const addedIds = Object.keys(added).filter(id => !placed[id]);
+  const qtyOf = id =>
+    quantities[id] ?? suggestedQty(opened, { offerId: id }) ?? placed[id]?.qty ?? 0;
+  const addedIds = Object.keys(added).filter(id => !placed[id] && qtyOf(id) > 0);
   const ids = [...Object.keys(placed), ...addedIds];
 
-  const today = useRecord(
-    '/browse/offers',
-    { ids: ids.slice(0, 100) },
-    { placeholderData: keepPreviousData, gcTime: 0, meta: { persist: false } },
-  );
+  const today = useTodaysOffers(ids);
   const isKnown = today.data && !today.isPlaceholderData;
 
   function lineOf(id, shelved) {
@@ -41,6 +40,7 @@ export function useOrderDraft(order) {
     lines: ids.map(id => lineOf(id)),
     lineFor: offer => lineOf(offer.id, offer),
     isChanged: ids.some(id => qtyOf(id) !== (placed[id]?.qty ?? 0)),
+    isTouched: Object.keys(quantities).length > 0,
     setQty,
   };
 }
