@@ -1,7 +1,22 @@
 import { searchMatcher, searchText, sortName } from '#domain/search.js';
+import { onSaleFor } from '../repositories/browse.repository.js';
+import { listingOf } from '../repositories/market.repository.js';
 import { mapPage, pageInMemory } from '../repositories/paging.js';
 import { recentPurchases } from '../repositories/supply.repository.js';
 import { offersSeenBy } from './shopping.service.js';
+
+/** Browse already knows each best discount, which spares loading every wholesaler's offer. */
+async function bestDiscountedOffers(salon, purchases) {
+  const onSale = await onSaleFor(salon);
+  const wanted = purchases.flatMap(({ _id: productId }) => {
+    const listing = listingOf(productId);
+    if (!listing || onSale.offerCount(listing) === 0) return [];
+    return { productId, discountPct: { $gte: onSale.bestDiscountPct(listing) } };
+  });
+  if (wanted.length === 0) return [];
+  const productId = { $in: wanted.map(one => one.productId) };
+  return offersSeenBy(salon, { productId, stock: { $gt: 0 }, $or: wanted });
+}
 
 /** The cheapest offer. On a tie the salon stays with its wholesaler, or else takes the nearest. */
 function bestOffer(purchase, offers) {
@@ -26,7 +41,6 @@ export async function supplyPage(salon, query) {
     ({ _id, line, orderedAt }) => [-orderedAt, sortName(line.name, line.unit), String(_id)],
     query,
   );
-  const productId = { $in: page.items.map(({ _id }) => _id) };
-  const offers = await offersSeenBy(salon, { productId, stock: { $gt: 0 } });
+  const offers = await bestDiscountedOffers(salon, page.items);
   return mapPage(page, purchase => ({ ...purchase, bestOffer: bestOffer(purchase, offers) }));
 }
