@@ -131,23 +131,21 @@ test('a review zooms a photo, opens a PDF, and corrects a flagged location', asy
   await press(page, 'Zoom in on document 2');
   await eventually(async () => (await picture.boundingBox()).width === width * 2);
   await checkAccessibility(page);
-  const opened = page
-    .context()
-    .waitForEvent('request', request => request.url().includes(`${documents[0]}?link=`));
-  await press(page, /Open the PDF/);
-  assert.deepEqual(await market.stranger.get((await opened).url().slice(server.url.length)), PDF);
 
   await see(page, 'over 25 km from its pincode');
   await press(page, 'Correct location');
   await press(page, 'Use the centre of 400050');
   await press(page, 'Save');
   await seeNo(page, 'over 25 km from its pincode');
-  await approve(page);
-  const { lat, lng } = await eventually(async () => {
-    const business = await businessOf(salon);
-    return business.regStatus === 'approved' && business;
-  });
+  const { lat, lng } = await businessOf(salon);
   assert.deepEqual({ lat, lng }, await admin.get('/geo/pincode/400050'));
+  await button(page, 'Approve').waitFor();
+
+  const opened = page
+    .context()
+    .waitForEvent('request', request => request.url().includes(`${documents[0]}?link=`));
+  await press(page, /Open the PDF/);
+  assert.deepEqual(await market.stranger.get((await opened).url().slice(server.url.length)), PDF);
 });
 
 test('an application that changes under an admin is not decided unseen', async () => {
@@ -164,6 +162,23 @@ test('an application that changes under an admin is not decided unseen', async (
   await press(page, 'I have checked it');
   await act(admin, '/businesses', swapped, 'approve');
   await see(page, 'it has been decided');
+});
+
+test('a change rejected while its form is open keeps what is typed, and can be sent again', async () => {
+  const salon = await market.member('salon');
+  const { id, version, name } = salon.business;
+  const revised = await salon.patch(`/businesses/${id}`, { version, name: 'Saffron Spa' });
+  const page = await app.visitAs(salon, 'profile/business');
+  await field(page, 'Contact person').fill('Asha Rao');
+  await act(admin, '/businesses', revised, 'reject', { reason: 'Name differs from the document' });
+  await see(page, 'Name differs from the document');
+  await eventually(async () => (await field(page, 'Business name').inputValue()) === name);
+
+  await press(page, 'Edit that change');
+  await press(page, 'Save changes');
+  await see(page, 'Sent for review');
+  const { contactName, pendingRevision } = await businessOf(salon);
+  assert.deepEqual([contactName, pendingRevision], ['Asha Rao', { name: 'Saffron Spa' }]);
 });
 
 test('an approved business’s move waits as a diff, and does not take its old pin along', async () => {
@@ -185,7 +200,7 @@ test('an approved business’s move waits as a diff, and does not take its old p
   for (const shown of ['Changes asked for', '400050', '400058']) await see(desk, shown);
 
   await page.goto(`${server.url}/app/profile/business`);
-  await press(page, 'Go back to the approved details');
+  await press(page, 'Undo this change');
   await press(page, 'Save changes');
   await see(desk, 'decided or withdrawn');
 });

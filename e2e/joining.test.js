@@ -159,7 +159,7 @@ test('each GPS failure has its sentence, and an unknown pincode has ways out', a
   await press(page, 'Continue');
   await see(page, 'set a location pin');
 
-  await press(page, 'Use a nearby pincode');
+  await press(page, 'Nearby pincode');
   await field(page, 'Neighbouring pincode').fill('400050');
   await press(page, 'Set the pin');
   await see(page, 'Location pinned');

@@ -50,12 +50,16 @@ export function useUploads({ purpose, keys, onChange }) {
     }
   }
 
+  async function sendInOrder(added) {
+    for (const upload of added) if (!discarded.current.has(upload.id)) await send(upload);
+  }
+
   /** `picking` is a picker's promise. With `replaces`, the new file takes that key's place. */
   async function add(picking, replaces) {
     const files = await picking.catch(() => toast.error(t('errors.picker')));
     const added = (files ?? []).map(file => ({ id: ++lastUploadId, file, progress: 0, replaces }));
     setUploads(all => [...all, ...added]);
-    added.forEach(send);
+    sendInOrder(added);
   }
 
   return {

@@ -81,7 +81,7 @@ export default {
     title: 'Business details',
     rule: 'A new contact person or phone applies at once. Other changes wait for an admin, and you keep trading meanwhile.',
     waiting: 'Waiting for review',
-    withdraw: 'Go back to the approved details',
+    withdraw: 'Undo this change',
     rejected: 'Your last change was not approved',
     restore: 'Edit that change',
     filled: 'The form is filled in. Check it, then save.',

@@ -15,7 +15,7 @@ export default {
   form: {
     title: 'Register your business',
     editTitle: 'Edit your application',
-    progress: 'Step {{step}} of {{steps}} · Saved as you type',
+    progress: 'Step {{step}} of {{steps}} · Your draft is kept',
     steps: { business: 'Business', location: 'Location', documents: 'Documents', check: 'Check' },
     stepLabel: 'Step {{step}}: {{label}}',
     editStep: 'Edit {{title}}',
@@ -46,14 +46,14 @@ export default {
     timeout:
       'GPS took too long, so your pincode will place you. For an exact pin, try again near a window.',
     pinned: 'Location pinned',
-    clear: 'Use the pincode instead',
+    clear: 'Use the pincode',
     atCentre: 'Placed at the centre of pincode {{pincode}}.',
     centre: 'Centre of the pincode',
     far: 'The pin is {{km}} km from this pincode. If you are not at the business, use the pincode instead.',
     unknown:
       'This pincode is not in our table. If it is right, use GPS, a neighbouring pincode or coordinates.',
     needed: 'Correct the pincode, or set a location pin below.',
-    neighbour: 'Use a nearby pincode',
+    neighbour: 'Nearby pincode',
     neighbourText: 'It only places your pin. Your address keeps its own pincode.',
     neighbourLabel: 'Neighbouring pincode',
     type: 'Type coordinates',

@@ -87,14 +87,9 @@ function UploadCard({ upload, files }) {
         <Thumb uri={file.previewUri} icon={error ? 'file-alert-outline' : 'file-upload-outline'} />
         <Stack gap="none" grow>
           {error ? (
-            <>
-              <Text variant="strong" lines={1}>
-                {name}
-              </Text>
-              <Text variant="caption" tone="rose" role="alert">
-                {error.message}
-              </Text>
-            </>
+            <Text variant="strong" lines={1}>
+              {name}
+            </Text>
           ) : (
             <Progress label={t('account.documents.uploading', { name })} share={progress} />
           )}
@@ -105,6 +100,11 @@ function UploadCard({ upload, files }) {
           onPress={() => files.discard(upload)}
         />
       </Row>
+      {error && (
+        <Text variant="caption" tone="rose" role="alert">
+          {error.message}
+        </Text>
+      )}
       {error?.isRetryable && (
         <Button
           writes

@@ -20,7 +20,7 @@ export function useApplication(business, onEdited) {
   const { t } = useTranslation();
   const [draft, setDraft] = useDraft(business);
   const editor = useBusinessForm(business, draft?.changes);
-  const { form, values, typedChanges, changesIn, setSaved, centre } = editor;
+  const { form, values, typedChanges, changesIn, centre } = editor;
   const [step, setStep] = useState(draft?.step ?? 0);
   const [register, edit, resubmit] = [useRegister(), useEditBusiness(), useResubmit()];
   const refresh = useRefresh();
@@ -48,7 +48,6 @@ export function useApplication(business, onEdited) {
     resubmit.reset();
     const { id, version } = business;
     const edited = await edit.mutateAsync({ id, version, ...changesIn(checked) });
-    setSaved(checked);
     if (edited.regStatus === 'rejected') await resubmit.mutateAsync(edited);
   }
 
