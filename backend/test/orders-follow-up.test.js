@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { inflateSync } from 'node:zlib';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { readAccess } from '../src/lib/data-folder.js';
 import { localUri } from '../src/lib/local-database.js';
 import { apiClient } from './support/client.js';
+import { openInbox } from './support/inbox.js';
 import { ADMIN_EMAIL, openMarket } from './support/market.js';
 import { eventually, startTestServer } from './support/server.js';
 import { actOnOrder, auditOf, openTrade } from './support/trade.js';
@@ -73,18 +71,10 @@ test('orders that fell due in downtime are received once, at start or by racing 
 });
 
 test('a new order is mailed to its wholesaler once, however often it is sent', async context => {
-  const inbox = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData: (stream, session, done) =>
-      simpleParser(stream).then(mail => inbox.push(mail) && done()),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  context.after(() => smtp.close());
+  const inbox = await openInbox();
+  context.after(inbox.close);
   const mailing = await startSecondServer(context, {
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    SMTP_URL: inbox.url,
     MAIL_FROM: 'orders@example.com',
   });
   const { wholesaler, salon, offers } = await openTrade(market, products, [{}], {
@@ -97,18 +87,13 @@ test('a new order is mailed to its wholesaler once, however often it is sent', a
     await place('second-order'),
   ];
 
-  await eventually(() => inbox.some(mail => mail.subject.includes(orders[2].number)));
+  const mails = () => inbox.mailsTo(wholesaler.email);
+  await eventually(() => mails().some(mail => mail.subject.includes(orders[2].number)));
   assert.deepEqual(
-    inbox.map(mail => [mail.to.text, mail.subject, mail.html]),
-    orders
-      .slice(1)
-      .map(({ number }) => [
-        wholesaler.email,
-        `New order ${number} from Glow <b>Studio</b>`,
-        false,
-      ]),
+    mails().map(mail => [mail.subject, mail.html]),
+    orders.slice(1).map(({ number }) => [`New order ${number} from Glow <b>Studio</b>`, false]),
   );
-  assert.match(inbox[0].text, /₹1,350\.00[^]*3 × आँवला Hair Oil, 250 ml/);
+  assert.match(mails()[0].text, /₹1,350\.00[^]*3 × आँवला Hair Oil, 250 ml/);
 });
 
 /** What a PDF's embedded fonts say that they have glyphs for: 20b9 is ₹. */
