@@ -102,5 +102,3 @@ export function wholesalersReaching(salon) {
   }
   return reachingByPlace.get(place);
 }
-
-export { categoryWithChildren, listingFilter } from './listing-search.repository.js';

@@ -5,7 +5,7 @@ import { IS_DATE } from '../models/define.js';
 import { Listing } from '../models/listing.model.js';
 import { Offer } from '../models/offer.model.js';
 import { Product } from '../models/product.model.js';
-import { categoryWithChildren } from './market.repository.js';
+import { categoryWithChildren } from './listing-search.repository.js';
 import { findPage, searchFilter } from './paging.js';
 
 const liveAndWaiting = (product, field) =>
