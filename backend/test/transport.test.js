@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import https from 'node:https';
 import { test } from 'node:test';
+import { generate } from 'selfsigned';
 import { io } from 'socket.io-client';
 import { dataPaths, readAccess } from '../src/lib/data-folder.js';
 import { localUri } from '../src/lib/local-database.js';
@@ -22,16 +22,18 @@ const { market, brand, salon, wholesaler, offers } = await openShop(server);
 const MONGODB_URI = localUri(await readAccess(server.dataDir));
 
 /** Writes a new self-signed pair over the last one, and gives the certificate. */
-function issueCertificate() {
-  const options =
-    'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=localhost ' +
-    '-addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem';
-  execFileSync('openssl', options.split(' '), { cwd: bench.path('.'), stdio: 'pipe' });
-  return readFileSync(bench.path('cert.pem'));
+async function issueCertificate() {
+  const pair = await generate([{ name: 'commonName', value: 'localhost' }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+  });
+  writeFileSync(bench.path('key.pem'), pair.private);
+  writeFileSync(bench.path('cert.pem'), pair.cert);
+  return pair.cert;
 }
 
 test('with a certificate, the API and sockets speak only TLS, and a renewal is taken up', async t => {
-  const ca = issueCertificate();
+  const ca = await issueCertificate();
   const secure = await bench.serve({
     MONGODB_URI,
     TLS_CERT_FILE: bench.path('cert.pem'),
@@ -50,7 +52,7 @@ test('with a certificate, the API and sockets speak only TLS, and a renewal is t
   t.after(() => socket.close());
   await eventually(() => socket.connected);
 
-  const renewed = issueCertificate();
+  const renewed = await issueCertificate();
   await eventually(() => health(renewed));
 });
 
