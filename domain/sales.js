@@ -2,7 +2,7 @@ export const SALES_PERIODS = [7, 30, 90];
 
 const DAY_MS = 86_400_000;
 // India has one time zone and no summer time.
-const INDIA_OFFSET_MS = 5.5 * 3_600_000;
+export const INDIA_OFFSET_MS = 5.5 * 3_600_000;
 
 /** The Indian calendar day that a moment falls in, as 2027-01-06. */
 export const indianDateOf = time =>

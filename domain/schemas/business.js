@@ -56,7 +56,7 @@ export const businessFields = z.object({
     .optional(),
 });
 
-export const withWholeLocation = schema =>
+const withWholeLocation = schema =>
   schema.refine(({ lat, lng }) => typeof lat === typeof lng, {
     path: ['lat'],
     message: 'Give both latitude and longitude.',

@@ -1,7 +1,7 @@
 import { auditPage } from '../repositories/audit.repository.js';
 import { userPage } from '../repositories/user.repository.js';
-import { findUser } from '../services/deletion.service.js';
 import { reinstateUser, suspendUser } from '../services/suspension.service.js';
+import { findUser } from '../services/user.service.js';
 import { presentDeletionRequest, presentUser } from './account.controller.js';
 import { present, presentPage } from './present.js';
 

@@ -1,11 +1,23 @@
 import { OPEN_ORDER_STATUSES } from '#domain/orders.js';
 import { byId } from '../lib/database.js';
+import { found } from '../lib/errors.js';
 import { Business } from '../models/business.model.js';
+import { DeletionRequest } from '../models/deletion-request.model.js';
 import { Order } from '../models/order.model.js';
 import { User } from '../models/user.model.js';
 import { findPage, searchFilter } from './paging.js';
 
 export const NOT_DELETED = { deleted: { $ne: true } };
+
+/** Writes the user, as erasing does, so that the caller's transaction cannot slip past a deletion. */
+export const holdUser = async id =>
+  found(
+    await User.findOneAndUpdate({ _id: id, ...NOT_DELETED }, { $inc: { lock: 1 } }).lean(),
+    'account',
+  );
+
+export const openDeletionRequestOf = userId =>
+  DeletionRequest.findOne({ userId, status: 'open' }).lean();
 
 /** Adds each one's `business`, where there is one. */
 async function withBusinesses(users) {

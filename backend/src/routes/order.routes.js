@@ -11,7 +11,7 @@ import {
 import * as orders from '../controllers/order.controller.js';
 import { commaList, flag, idempotent, route, SALON, searching } from './common.js';
 
-export const ORDER_READERS = ['salon', 'wholesaler', 'admin'];
+const ORDER_READERS = ['salon', 'wholesaler', 'admin'];
 
 const filters = searching.extend({
   status: commaList(z.enum(ORDER_STATUSES), ORDER_STATUSES.length).optional(),

@@ -1,5 +1,6 @@
 import { changedFields } from '#domain/changes.js';
 import { fold } from '#domain/search.js';
+import { byId } from '../lib/database.js';
 import { found, invalid, Refusal } from '../lib/errors.js';
 import { inTransaction } from '../lib/transaction.js';
 import { Category } from '../models/category.model.js';
@@ -12,6 +13,20 @@ const LIVE = { archived: false };
 const TOUCH = { $inc: { lock: 1 } };
 
 export const listCategories = () => Category.find(LIVE).sort({ sortOrder: 1, _id: 1 }).lean();
+
+/** The categories that can hold products, each with its `path`: "Hair > Colour". */
+export async function leafCategories() {
+  const categories = await listCategories();
+  const parents = byId(categories);
+  const hasChildren = byId(categories, 'parentId');
+  return categories
+    .filter(({ _id }) => !hasChildren.has(String(_id)))
+    .map(({ _id, name, parentId }) => ({
+      id: String(_id),
+      name,
+      path: parentId ? `${parents.get(String(parentId)).name} > ${name}` : name,
+    }));
+}
 
 /** By category id. A waiting revision counts in the category that it asks for. */
 export async function productCountsByCategory() {

@@ -1,20 +1,20 @@
 import { withRevision } from '#domain/changes.js';
 import { isOfferActive } from '#domain/offers.js';
 import { lineTotalPaise } from '#domain/orders.js';
+import { INDIA_OFFSET_MS, indianDayBounds } from '#domain/sales.js';
 import { byId } from '../lib/database.js';
 import { invalid } from '../lib/errors.js';
 import { writeSpreadsheet } from '../lib/spreadsheets/index.js';
-import { DAY_MS, HOUR_MS } from '../lib/time.js';
+import { DAY_MS } from '../lib/time.js';
 import { inTransaction } from '../lib/transaction.js';
 import { Offer } from '../models/offer.model.js';
 import { Order } from '../models/order.model.js';
 import { Product } from '../models/product.model.js';
 import { listingsByName, refreshMarket } from '../repositories/market.repository.js';
-import { reservedStock } from './imports/plan-offers.js';
-import { leafCategories } from './imports/plan-products.js';
+import { leafCategories } from './category.service.js';
+import { reservedStock } from './inventory.service.js';
 
-const MAX_ORDER_LINES = 50_000;
-const INDIA_OFFSET_MS = 5.5 * HOUR_MS;
+const MAX_EXPORTED_LINES = 50_000;
 const EXCEL_DAY_OF_1970 = 25_569;
 
 const column = (header, width, cellOf, format) => ({ header, width, cellOf, format });
@@ -67,13 +67,11 @@ async function offersSheet({ business: { _id: wholesalerId } }) {
   };
 }
 
-const startOf = day => Date.parse(day) - INDIA_OFFSET_MS;
-
 const excelTime = date => (date.getTime() + INDIA_OFFSET_MS) / DAY_MS + EXCEL_DAY_OF_1970;
 
 async function ordersSheet({ role, business }, { from = '1970-01-01', to = '9999-01-01' }) {
   const [other, title] = role === 'salon' ? ['wholesaler', 'Wholesaler'] : ['salon', 'Salon'];
-  const createdAt = { $gte: new Date(startOf(from)), $lt: new Date(startOf(to) + DAY_MS) };
+  const createdAt = { $gte: indianDayBounds(from).start, $lt: indianDayBounds(to).end };
   const orders = Order.find({ [`${role}Id`]: business._id, createdAt })
     .select(`number createdAt status lines ${other}.name ${other}.taxId`)
     .sort({ createdAt: 1, _id: 1 })
@@ -81,8 +79,8 @@ async function ordersSheet({ role, business }, { from = '1970-01-01', to = '9999
   const records = [];
   for await (const order of orders.cursor({ batchSize: 500 })) {
     records.push(...order.lines.map(line => ({ ...line, order })));
-    if (records.length > MAX_ORDER_LINES) {
-      const limit = MAX_ORDER_LINES.toLocaleString('en-IN');
+    if (records.length > MAX_EXPORTED_LINES) {
+      const limit = MAX_EXPORTED_LINES.toLocaleString('en-IN');
       throw invalid({ from: `These days have over ${limit} order lines. Choose fewer days.` });
     }
   }

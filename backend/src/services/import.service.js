@@ -5,15 +5,16 @@ import { emitNow, rooms } from '../lib/realtime.js';
 import { readSpreadsheet, unpackSheets } from '../lib/spreadsheets/index.js';
 import { DAY_MS, fromNow } from '../lib/time.js';
 import { inTransaction, inTransactionFor } from '../lib/transaction.js';
-import { Business } from '../models/business.model.js';
 import { Import, ImportMatch } from '../models/import.model.js';
 import { refreshMarket } from '../repositories/market.repository.js';
+import { holdUser } from '../repositories/user.repository.js';
 import { audit } from './audit.service.js';
 import { findVisibleListing } from './catalogue.service.js';
+import { leafCategories } from './category.service.js';
 import { RowFault } from './imports/cells.js';
 import { identityOf } from './imports/match-listings.js';
 import { planOffers } from './imports/plan-offers.js';
-import { leafCategories, planProducts } from './imports/plan-products.js';
+import { planProducts } from './imports/plan-products.js';
 import { countActions, rowAt } from './imports/rows.js';
 import { saveOfferRows, saveProductRows } from './imports/save.js';
 import { findTable } from './imports/table.js';
@@ -49,19 +50,13 @@ async function preview(actor, table, choices) {
   return { kind, table, choices, rows, previewed, counts: countActions(rows) };
 }
 
-/** Writes the user's business, so that nothing of theirs is stored after their deletion. */
-async function holdOwner(actor) {
-  const filter = { _id: actor.business._id, deleted: false };
-  found(await Business.findOneAndUpdate(filter, { $inc: { lock: 1 } }).lean(), 'business');
-}
-
 export async function previewImport(actor, { fileName, bytes }, choices) {
   await requireLeaf(choices);
   const cells = await readSpreadsheet(bytes);
   const shown = await preview(actor, await tableOf(actor, cells, choices), choices);
   const [_id, ownerId, { previewed }] = [newId(), actor.id, shown];
   await inTransaction(async () => {
-    await holdOwner(actor);
+    await holdUser(actor.id);
     const oldest = await Import.find({ ownerId, outcome: null }, '_id')
       .sort({ expiresAt: -1 })
       .skip(PREVIEWS_KEPT - 1);
@@ -84,7 +79,7 @@ async function rememberMatch(actor, table, { line, productId }) {
   if (!productId) return ImportMatch.deleteOne(match);
   await findVisibleListing(productId);
   await inTransaction(async () => {
-    await holdOwner(actor);
+    await holdUser(actor.id);
     await ImportMatch.updateOne(match, { productId }, { upsert: true });
   });
 }

@@ -1,6 +1,7 @@
 import { canTurnBackOn, isLowStock, isOfferActive, isRepriced } from '#domain/offers.js';
 import { byId } from '../lib/database.js';
 import { Offer, StockMovement } from '../models/offer.model.js';
+import { Order } from '../models/order.model.js';
 import { listingFilter } from '../repositories/listing-search.repository.js';
 import { listingOf, refreshMarket } from '../repositories/market.repository.js';
 import { findPage, mapPage, pageInMemory, withoutUnset } from '../repositories/paging.js';
@@ -49,4 +50,15 @@ export async function inventoryCounts(actor) {
 export async function stockHistory(actor, id, paging) {
   const offer = await findOffer(actor, id);
   return findPage(StockMovement, { offerId: offer._id }, { sort: { at: -1 }, ...paging });
+}
+
+/** By offer id, what is accepted but not yet dispatched: still on the shelf, but not for sale. */
+export async function reservedStock(wholesalerId) {
+  const totals = await Order.aggregate([
+    { $match: { wholesalerId, status: 'accepted' } },
+    { $unwind: '$lines' },
+    { $group: { _id: '$lines.offerId', qty: { $sum: '$lines.qty' } } },
+  ]);
+  const reserved = byId(totals);
+  return offer => reserved.get(String(offer._id))?.qty ?? 0;
 }

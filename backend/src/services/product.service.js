@@ -46,7 +46,7 @@ export const blankDraft = brand => ({
   createdAt: new Date(),
 });
 
-export function requireReadyForReview(product) {
+function requireReadyForReview(product) {
   const missing = missingForReview(product);
   if (missing) throw invalid(missing);
 }

@@ -10,6 +10,7 @@ import { inTransaction } from '../lib/transaction.js';
 import { Session, SignInCode } from '../models/session.model.js';
 import { User } from '../models/user.model.js';
 import { addToTally, clearTally, readTally } from '../repositories/tally.repository.js';
+import { holdUser } from '../repositories/user.repository.js';
 import { audit } from './audit.service.js';
 import { endSessions, startSession } from './session.service.js';
 import { findOrCreateUser } from './user.service.js';
@@ -108,6 +109,7 @@ export async function setPassword(actor, password) {
   }
   const passwordHash = await hashPassword(password);
   await inTransaction(async () => {
+    await holdUser(actor.id);
     await User.updateOne({ _id: actor.id }, { passwordHash });
     await endSessions({ userId: actor.id, _id: { $ne: actor.sessionId } });
     audit(actor, 'user.set-password', actor.id);

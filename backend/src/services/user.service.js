@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { searchWords } from '#domain/search.js';
-import { StartupError } from '../lib/errors.js';
+import { found, StartupError } from '../lib/errors.js';
 import { inTransaction } from '../lib/transaction.js';
 import { Business } from '../models/business.model.js';
 import { DeletionRequest } from '../models/deletion-request.model.js';
 import { User } from '../models/user.model.js';
+import {
+  openDeletionRequestOf,
+  openOrdersOfUser,
+  usersById,
+} from '../repositories/user.repository.js';
 import { audit, SYSTEM } from './audit.service.js';
 import { endSessions } from './session.service.js';
 
@@ -19,9 +24,19 @@ export async function accountOf(actor) {
   const [user, business, deletionRequest] = await Promise.all([
     User.findById(actor.id).lean(),
     actor.business && Business.findById(actor.business._id).lean(),
-    DeletionRequest.findOne({ userId: actor.id, status: 'open' }).lean(),
+    openDeletionRequestOf(actor.id),
   ]);
   return { user, business, deletionRequest };
+}
+
+/** One user with their `business`, `openOrderCount` and open `deletionRequest`. */
+export async function findUser(id) {
+  const user = found((await usersById([id])).get(id), 'user');
+  const [openOrders, deletionRequest] = await Promise.all([
+    openOrdersOfUser(user),
+    openDeletionRequestOf(id),
+  ]);
+  return { ...user, openOrderCount: openOrders.length, deletionRequest };
 }
 
 /** Makes the admins exactly those at these addresses. */

@@ -4,7 +4,7 @@ import { isOfferActive, MAX_DISCOUNT_PCT } from '#domain/offers.js';
 import { offerFields } from '#domain/schemas/offer.js';
 import { byId, toId } from '../../lib/database.js';
 import { Offer } from '../../models/offer.model.js';
-import { Order } from '../../models/order.model.js';
+import { reservedStock } from '../inventory.service.js';
 import { blankOffer, offerChanges } from '../offer.service.js';
 import { quoted, RowFault, shown } from './cells.js';
 import { listingMatcher } from './match-listings.js';
@@ -13,17 +13,6 @@ import { planRows, repeatGuard } from './rows.js';
 const TERMS = ['discountPct', 'stock', 'minQty', 'active'];
 const offerValues = offerFields.partial();
 const ONE_RUPEE = 100;
-
-/** By offer id, what is accepted but not yet dispatched: still on the shelf, but not for sale. */
-export async function reservedStock(wholesalerId) {
-  const totals = await Order.aggregate([
-    { $match: { wholesalerId, status: 'accepted' } },
-    { $unwind: '$lines' },
-    { $group: { _id: '$lines.offerId', qty: { $sum: '$lines.qty' } } },
-  ]);
-  const reserved = byId(totals);
-  return offer => reserved.get(String(offer._id))?.qty ?? 0;
-}
 
 /** A column of bare numbers below 1 could be percentages or fractions. */
 function mayHoldFractions({ columns: { discountPct: column }, rows }) {

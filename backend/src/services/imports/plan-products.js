@@ -3,29 +3,14 @@ import { changedFields, pick, withRevision } from '#domain/changes.js';
 import { missingForReview, skuKey } from '#domain/products.js';
 import { newProduct } from '#domain/schemas/product.js';
 import { fold } from '#domain/search.js';
-import { byId } from '../../lib/database.js';
 import { Product } from '../../models/product.model.js';
-import { listCategories } from '../category.service.js';
+import { leafCategories } from '../category.service.js';
 import { blankDraft, editedProduct } from '../product.service.js';
 import { oneLine, quoted, READERS, RowFault, shown } from './cells.js';
 import { indexBy, nameKey, narrow, planRows, repeatGuard, withoutZeros } from './rows.js';
 
 const FIELDS = ['name', 'sku', 'unit', 'categoryId', 'mrpPaise', 'description'];
 const productValues = newProduct.partial();
-
-/** The categories that can hold products, each with its `path`: "Hair > Colour". */
-export async function leafCategories() {
-  const categories = await listCategories();
-  const parents = byId(categories);
-  const hasChildren = byId(categories, 'parentId');
-  return categories
-    .filter(({ _id }) => !hasChildren.has(String(_id)))
-    .map(({ _id, name, parentId }) => ({
-      id: String(_id),
-      name,
-      path: parentId ? `${parents.get(String(parentId)).name} > ${name}` : name,
-    }));
-}
 
 const categoryKey = text =>
   oneLine(
