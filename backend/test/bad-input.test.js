@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { STATUS_OF_CODE } from '../src/lib/errors.js';
 import { routes } from '../src/routes/index.js';
 import { gatherCast } from './support/cast.js';
+import { refused } from './support/client.js';
 import { addressOf, send } from './support/requests.js';
 import { ROUTE_TABLE } from './support/route-table.js';
 import { startTestServer } from './support/server.js';
@@ -136,6 +137,24 @@ async function breakEncoding(route, user, { params, headers, body = {} }) {
   assertRefusal(await sendBytes(json, { 'content-encoding': 'gzip' }));
   assertRefusal(await sendBytes(json, { 'content-type': 'application/json; charset=klingon' }));
 }
+
+test('each faulty order line or bulk item is named once in the details', async () => {
+  const other = { ...cast.liveOffer, id: UNKNOWN_ID, unitPricePaise: -1 };
+  const order = cast.market.order(cast.salon, [
+    [cast.liveOffer, 1],
+    [other, 10_000],
+  ]);
+  const { details } = await refused(order, 422, 'invalid');
+  assert.deepEqual(
+    details.map(({ offerId }) => offerId),
+    [UNKNOWN_ID],
+  );
+
+  const bulk = cast.brand.post('/products/bulk', { action: 'submit', items: [{ id: UNKNOWN_ID }] });
+  assert.deepEqual((await refused(bulk, 422, 'invalid')).details, [
+    { id: UNKNOWN_ID, message: 'Send the version that you last saw.' },
+  ]);
+});
 
 for (const [address, [who, makeExample = () => ({})]] of Object.entries(ROUTE_TABLE)) {
   test(`${address} answers bad input with a 4xx in the usual shape`, async () => {

@@ -3,8 +3,8 @@ import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_FILE_BYTES } from '#domain/files.js';
 import { fileForm, refused } from './support/client.js';
-import { businessDetails, openMarket, PDF } from './support/market.js';
-import { plainPicture } from './support/pictures.js';
+import { act, businessDetails, openMarket, PDF } from './support/market.js';
+import { plainPicture, uploadImage } from './support/pictures.js';
 import { eventually, startTestServer } from './support/server.js';
 
 const server = await startTestServer();
@@ -133,4 +133,49 @@ test('an upload that was never attached goes after 24 hours, bytes and all', asy
   await eventually(async () => !(await uploads.findOne({ _id: forgotten })));
   assert.deepEqual(await Promise.all([attached, forgotten, recent].map(bytesOf)), [1, 0, 1]);
   await refused(user.get(`/files/${forgotten}`), 404, 'not_found');
+});
+
+test('a replaced document goes once neither the business nor its review names it', async () => {
+  const owner = await applicant('salon');
+  let { business } = owner;
+  const keys = [...business.documents];
+  const uploads = (await server.database()).collection('uploads');
+  async function replace() {
+    keys.push(await upload(owner, PDF));
+    const edit = { version: business.version, documents: keys.slice(-1) };
+    business = await owner.patch(`/businesses/${business.id}`, edit);
+  }
+  async function decide(user, action) {
+    business = await act(user, '/businesses', business, action, { reason: 'Licence has lapsed' });
+  }
+  async function keptNextDay() {
+    await uploads.updateMany({ _id: { $in: keys } }, { $set: { createdAt: new Date(0) } });
+    await server.runJobs();
+    const answers = await Promise.all(keys.map(key => admin.call('GET', `/files/${key}`)));
+    return answers.flatMap(({ status }, index) => (status === 404 ? [] : index));
+  }
+
+  await decide(admin, 'reject');
+  await replace();
+  await decide(owner, 'submit');
+  assert.deepEqual(await keptNextDay(), [0, 1]);
+  await decide(admin, 'approve');
+  await replace();
+  assert.deepEqual(await keptNextDay(), [1, 2]);
+  await decide(admin, 'reject');
+  assert.deepEqual(await keptNextDay(), [1, 2]);
+  await replace();
+  assert.deepEqual(await keptNextDay(), [1, 3]);
+  await decide(admin, 'approve');
+  assert.deepEqual(await keptNextDay(), [3]);
+  assert.equal(await uploads.countDocuments({ _id: { $in: keys } }), 1);
+});
+
+test('anyone sees an image and is told when there is none, but only its owner gets a link', async () => {
+  const [brand, other] = await Promise.all([member('brand'), signIn()]);
+  const path = `/files/${await uploadImage(brand)}`;
+  await stranger.get(path);
+  await refused(stranger.get(`/files/${'0'.repeat(40)}`), 404, 'not_found');
+  await brand.post(`${path}/link`);
+  await refused(other.post(`${path}/link`), 404, 'not_found');
 });

@@ -15,13 +15,16 @@ const server = await startTestServer({
   },
 });
 after(() => server.stop().then(inbox.close));
-const { admin, stranger, applicant, member } = await openMarket({
+const { admin, stranger, applicant, member, product, offer } = await openMarket({
   ...server,
   codeFrom: inbox.codeFrom,
 });
 
 const decisionsTo = ({ email }) =>
   inbox.mailsTo(email).filter(({ subject }) => !/code/.test(subject));
+
+const queued = (await server.database()).collection('queued_mail');
+const allSent = () => eventually(async () => (await queued.countDocuments()) === 0);
 
 function startOutage(context) {
   inbox.isDown = true;
@@ -61,6 +64,29 @@ test('an approval is mailed, and so is the approval of a later change', async ()
   );
 });
 
+test('an approved MRP change is mailed once, and only to those who offer the product', async () => {
+  const [brand, seller, other] = await Promise.all(
+    ['brand', 'wholesaler', 'wholesaler'].map(type => member(type)),
+  );
+  const [serum, oil] = [
+    await product(brand, { name: 'Serum' }),
+    await product(brand, { name: 'Oil' }),
+  ];
+  await Promise.all([offer(seller, serum), offer(seller, oil), offer(other, oil)]);
+  const revise = ({ id, version }, values) =>
+    brand.patch(`/products/${id}`, { version, ...values });
+  const items = [await revise(serum, { mrpPaise: 55_000 }), await revise(oil, { unit: '1 l' })];
+  await admin.post('/products/bulk', { action: 'approve', items });
+
+  await allSent();
+  const notices = user => decisionsTo(user).filter(({ subject }) => /MRP/.test(subject));
+  assert.deepEqual(
+    notices(seller).map(({ text }) => text.trim().split('\n\n').at(-1)),
+    ['Serum, 250 ml: MRP ₹500.00 is now ₹550.00'],
+  );
+  assert.deepEqual(notices(other), []);
+});
+
 test('a mail outage neither fails nor undoes a decision, whose mail then comes once', async context => {
   const salon = await applicant('salon');
   startOutage(context);
@@ -70,8 +96,7 @@ test('a mail outage neither fails nor undoes a decision, whose mail then comes o
   assert.deepEqual(decisionsTo(salon), []);
 
   inbox.isDown = false;
-  const queued = (await server.database()).collection('queued_mail');
-  await eventually(async () => (await queued.countDocuments()) === 0);
+  await allSent();
   assert.equal(decisionsTo(salon).length, 1);
 });
 

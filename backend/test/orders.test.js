@@ -125,7 +125,7 @@ test('a suggestion may go below the minimum, and stands until the lines change',
       lines: [{ offerId: offers[0].id, qty }],
     });
   await refused(edit(salon, placed, [[offers[0], 2]]), 422, 'below_minimum');
-  await refused(ask(9), 422, 'invalid');
+  assert.equal((await refused(ask(9), 422, 'invalid')).details[0].offerId, offers[0].id);
 
   const noted = await edit(salon, await ask(2), undefined, { note: 'Back door' });
   assert.equal(noted.editRequest.reason, reason);

@@ -1,7 +1,7 @@
 import { isPdfKey } from '#domain/files.js';
 import { readBytes } from '../lib/file-store.js';
 import { requireAccess, SIGNED_IN, signedInActor } from '../middlewares/access.middleware.js';
-import { readableUpload, uploadFile } from '../services/file.service.js';
+import { findUpload, requireOwnerOrAdmin, uploadFile } from '../services/file.service.js';
 import { linkToken } from '../services/session.service.js';
 
 export async function upload({ actor, body, req }) {
@@ -10,9 +10,10 @@ export async function upload({ actor, body, req }) {
 }
 
 export async function download({ params, query, req, res }) {
-  const file = await readableUpload(params.key, () =>
-    signedInActor(req, SIGNED_IN, { download: true }),
-  );
+  const file = await findUpload(params.key);
+  if (file.purpose !== 'image') {
+    requireOwnerOrAdmin(await signedInActor(req, SIGNED_IN, { download: true }), file);
+  }
   const size = isPdfKey(file._id) ? 'full' : query.size;
   const bytes = await readBytes(file._id, size);
   if (file.purpose === 'image') res.set('Cache-Control', 'public, max-age=31536000, immutable');
@@ -26,7 +27,8 @@ function signedUrl({ actor, req }, address) {
 }
 
 export async function linkToFile(request) {
-  const file = await readableUpload(request.params.key, () => request.actor);
+  const file = await findUpload(request.params.key);
+  requireOwnerOrAdmin(request.actor, file);
   return signedUrl(request, `/files/${file._id}`);
 }
 

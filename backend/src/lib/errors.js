@@ -35,8 +35,8 @@ export class Refusal extends Error {
 /** Stops a command with one sentence for the operator, and no stack trace. */
 export class StartupError extends Error {}
 
-export const invalid = fields =>
-  new Refusal('invalid', Object.values(fields).join(' '), { fields });
+export const invalid = (fields, details) =>
+  new Refusal('invalid', [...new Set(Object.values(fields))].join(' '), { fields, details });
 
 export const unavailable = (message = 'The server is busy or restarting. Try again shortly.') =>
   new Refusal('unavailable', message, { retryAfterSeconds: 5 });

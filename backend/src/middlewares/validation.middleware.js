@@ -1,9 +1,25 @@
 import { fieldMessages, id } from '#domain/schemas/fields.js';
 import { found, invalid } from '../lib/errors.js';
 
+const ID_FIELD_OF_LIST = new Map(Object.entries({ lines: 'offerId', items: 'id' }));
+
+/** One entry for each order line or bulk item at fault, or undefined for none. */
+function faultyEntries({ issues }, given) {
+  const faults = new Map();
+  for (const {
+    path: [list, index],
+    message,
+  } of issues) {
+    const field = ID_FIELD_OF_LIST.get(list);
+    const entryId = field && given[list]?.[index]?.[field];
+    if (typeof entryId === 'string') faults.set(entryId, { [field]: entryId, message });
+  }
+  return faults.size > 0 ? [...faults.values()] : undefined;
+}
+
 export function checked(schema, given) {
   const { data, error } = schema.safeParse(given);
-  if (error) throw invalid(fieldMessages(error));
+  if (error) throw invalid(fieldMessages(error), faultyEntries(error, given));
   return data;
 }
 

@@ -7,8 +7,10 @@ import { DAY_MS, fromNow } from '../lib/time.js';
 import { inTransaction } from '../lib/transaction.js';
 import { Upload } from '../models/upload.model.js';
 import { User } from '../models/user.model.js';
+import { holdUser } from '../repositories/user.repository.js';
 
 const STORAGE_MB = { document: 100, image: 2000 };
+const SWEPT = 'swept';
 
 async function requireRoom(ownerId, purpose, bytes) {
   const [{ used = 0 } = {}] = await Upload.aggregate([
@@ -19,7 +21,7 @@ async function requireRoom(ownerId, purpose, bytes) {
     throw new Refusal(
       'too_large',
       `This account has used its ${STORAGE_MB[purpose]} MB for ${purpose}s. ` +
-        'Files that were never attached are cleared after a day.',
+        'Files that are not in use are cleared after a day.',
     );
   }
 }
@@ -30,9 +32,8 @@ export async function uploadFile(actor, purpose, given) {
   const bytes = full.length + (thumb?.length ?? 0);
   // The record comes first, so that bytes left by a crash are found and swept.
   await inTransaction(async () => {
-    // Written, so that parallel uploads cannot pass the limit together, nor slip past a deletion.
-    const owner = { _id: actor.id, deleted: { $ne: true } };
-    found(await User.findOneAndUpdate(owner, { $inc: { lock: 1 } }).lean(), 'account');
+    // This also keeps parallel uploads from passing the limit together.
+    await holdUser(actor.id);
     await requireRoom(actor.id, purpose, bytes);
     await Upload.create({ _id: key, ownerId: actor.id, purpose, contentType, bytes });
   });
@@ -53,19 +54,29 @@ export async function attachFiles(actor, keys, purpose, field) {
   }
 }
 
-/** `signedInActor` is called only for a document, since anyone may see a product's images. */
-export async function readableUpload(key, signedInActor) {
-  const upload = await Upload.findById(key).lean();
-  if (upload?.purpose === 'image') return upload;
-  const actor = await signedInActor();
-  return found((actor.role === 'admin' || upload?.ownerId.equals(actor.id)) && upload, 'file');
+/** Leaves to the sweep each document that neither the business nor its review still names. */
+export function releaseOldDocuments(business) {
+  const { ownerId, pendingRevision, rejectedRevision, rejectedValues } = business;
+  const named = [business, pendingRevision, rejectedRevision, rejectedValues].flatMap(
+    values => values?.documents ?? [],
+  );
+  return Upload.updateMany(
+    { ownerId, purpose: 'document', attached: true, _id: { $nin: named } },
+    { attached: false },
+  );
 }
+
+export const findUpload = async key =>
+  found(await Upload.findOne({ _id: key, purpose: { $ne: SWEPT } }).lean(), 'file');
+
+export const requireOwnerOrAdmin = (actor, upload) =>
+  found(actor.role === 'admin' || upload.ownerId.equals(actor.id), 'file');
 
 export async function sweepUnattachedUploads() {
   const stale = { attached: false, createdAt: { $lt: fromNow(-DAY_MS) } };
   for (const key of await Upload.distinct('_id', stale)) {
     // Disowned first, so that it cannot be attached while its bytes are going.
-    const { matchedCount } = await Upload.updateOne({ _id: key, ...stale }, { purpose: 'swept' });
+    const { matchedCount } = await Upload.updateOne({ _id: key, ...stale }, { purpose: SWEPT });
     if (!matchedCount) continue;
     await removeBytes(key);
     await Upload.deleteOne({ _id: key });

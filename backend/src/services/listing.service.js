@@ -40,25 +40,24 @@ async function tellWholesalersOfNewMrps(repriced) {
   }
 }
 
-/** Puts just-approved products before buyers, unless their brand is suspended or deleted. */
+/** Puts just-approved products before buyers, unless their brand is suspended. */
 export async function publishListings(products) {
   const marketRevision = await nextMarketRevision();
   const ids = products.map(product => product._id);
   const earlier = byId(await Listing.find({ _id: { $in: ids } }, 'mrpPaise run').lean());
   const brandIds = { $in: products.map(product => product.brandId) };
-  const brands = byId(await Business.find({ _id: brandIds }, 'suspended deleted').lean());
+  const brands = byId(await Business.find({ _id: brandIds }, 'suspended').lean());
 
   const listings = products.map(product => {
     const { mrpPaise = product.mrpPaise, run = 0 } = earlier.get(String(product._id)) ?? {};
-    const { suspended, deleted } = brands.get(String(product.brandId));
-    const visible = !suspended && !deleted;
+    const visible = !brands.get(String(product.brandId)).suspended;
     return {
       ...pick(product, ['_id', 'brandId', 'brandName', 'version', 'updatedAt', ...PRODUCT_FIELDS]),
       ...(mrpPaise !== product.mrpPaise && {
         previousMrpPaise: mrpPaise,
         mrpChangedAt: new Date(),
       }),
-      ...(!visible && { hiddenBecause: deleted ? 'brand_deleted' : 'brand_suspended' }),
+      ...(!visible && { hiddenBecause: 'brand_suspended' }),
       visible,
       run,
       marketRevision,

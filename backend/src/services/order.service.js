@@ -69,13 +69,17 @@ const EFFECTS = {
   'request-edit'(order, { reason, lines }) {
     const ordered = byId(order.lines, 'offerId');
     // Only reductions keep their price, so only they can be taken in one tap.
-    if (!lines.every(({ offerId, qty }) => keepsSnapshot(ordered.get(offerId), qty))) {
-      throw invalid({ lines: 'Suggest only products in the order, and no more than was ordered.' });
-    }
+    const message = 'Suggest only products in the order, and no more than was ordered.';
+    const faults = lines
+      .filter(({ offerId, qty }) => !keepsSnapshot(ordered.get(offerId), qty))
+      .map(({ offerId }) => ({ offerId, message }));
+    if (faults.length > 0) throw invalid({ lines: message }, faults);
     return { editRequest: { reason, lines, at: new Date() } };
   },
   async edit(order, { lines, note }) {
     const parties = await tradingParties(order);
+    // As in placing: a brand's deletion waits on this write, and so finds any line being added.
+    await Business.updateOne({ _id: order.wholesalerId }, { $inc: { lock: 1 } });
     const changes = changedFields(order, {
       ...(lines && withLines(await editLines(order, lines, ...parties))),
       ...(note !== undefined && { note: note || null }),

@@ -107,6 +107,14 @@ export async function startTestServer({ env = {}, entry = STAND_IN, args = [] } 
     dropSockets: () => control('dropSockets'),
     runJobs: () => control('runJobs'),
 
+    /** Stops the transaction of `request` just short of its commit, until `finish` is called. */
+    async holdCommitOf(request) {
+      await control('holdNextCommit');
+      const answer = request();
+      await Promise.race([control('commitHeld'), answer]);
+      return { finish: () => control('releaseCommit').then(() => answer) };
+    },
+
     async stop() {
       await client?.close();
       child.kill();

@@ -1,5 +1,6 @@
 // The real server, with controls for tests around it. None of this is in the shipped package.
 import { setTimeout as sleep } from 'node:timers/promises';
+import mongoose from 'mongoose';
 import { start } from '../../src/commands/start.command.js';
 import { loadSettings } from '../../src/config/settings.js';
 import { JOBS } from '../../src/jobs/index.js';
@@ -36,11 +37,29 @@ httpServer.on('request', async (req, res) => {
   listeners.forEach(listener => listener.call(httpServer, req, res));
 });
 
+const sessions = mongoose.mongo.ClientSession.prototype;
+const { commitTransaction } = sessions;
+let releaseCommit;
+
+/** Resolves once the next transaction has done its work, and keeps it from committing. */
+const holdNextCommit = () =>
+  new Promise(onHeld => {
+    sessions.commitTransaction = async function (...options) {
+      sessions.commitTransaction = commitTransaction;
+      await new Promise(resolve => onHeld((releaseCommit = resolve)));
+      return commitTransaction.apply(this, options);
+    };
+  });
+let commitHeld;
+
 const CONTROLS = {
   fault: fault => faults.push(fault),
   heal: () => (faults = []),
   emit: ({ event, payload }) => io.emit(event, payload),
   dropSockets: () => io.sockets.sockets.forEach(socket => socket.conn.close()),
+  holdNextCommit: () => void (commitHeld = holdNextCommit()),
+  commitHeld: () => commitHeld,
+  releaseCommit: () => releaseCommit(),
   runJobs: () => Promise.all(Object.values(JOBS).map(job => job())),
 };
 
