@@ -13,6 +13,8 @@ import {
 import { mapPage, pageInMemory } from '../repositories/paging.js';
 import { findVisibleListing } from './catalogue.service.js';
 
+const TERMS = 'wholesalerId productId discountPct stock minQty active run';
+
 const wholesalersById = derivedFrom(wholesalers => byId(wholesalers, 'id'));
 
 const categoryIdsOf = derivedFrom(listings => [
@@ -25,7 +27,7 @@ export async function offersSeenBy(salon, filter) {
   const reaching = wholesalersReaching(salon);
   const inRange = wholesalersById(reaching);
   const wholesalerId = { $in: reaching.map(({ _id }) => _id) };
-  const offers = await Offer.find({ wholesalerId, active: true, ...filter }).lean();
+  const offers = await Offer.find({ wholesalerId, active: true, ...filter }, TERMS).lean();
   return offers.flatMap(offer => {
     const wholesaler = inRange.get(String(offer.wholesalerId));
     const listing = listingOf(offer.productId);
