@@ -40,15 +40,14 @@ const placedDuring = dates => ({
   $lt: indianDayBounds(dates.at(-1)).end,
 });
 
-/** Splits dates into runs of neighbours, so that one late acceptance re-reads only its own day. */
-function runsOf(dates) {
-  const runs = [];
+/** The wanted dates in runs of neighbours, so that one late acceptance re-reads only its own day. */
+function runsOf(dates, isWanted) {
+  const runs = [[]];
   for (const date of dates) {
-    const last = runs.at(-1);
-    if (last && Date.parse(date) - Date.parse(last.at(-1)) === DAY_MS) last.push(date);
-    else runs.push([date]);
+    if (isWanted(date)) runs.at(-1).push(date);
+    else runs.push([]);
   }
-  return runs;
+  return runs.filter(run => run.length > 0);
 }
 
 async function summarise(wholesalerId, dates) {
@@ -93,15 +92,17 @@ async function summarise(wholesalerId, dates) {
   });
 }
 
+// A summary can always be made again, so its write need not wait for the journal.
 const store = (wholesalerId, days) =>
-  SalesDay.bulkWrite(
+  SalesDay.collection.bulkWrite(
     days.map(day => ({
       updateOne: {
         filter: { wholesalerId, date: day.date },
-        update: { ...day, expiresAt: fromNow(KEPT_MS) },
+        update: { $set: { ...day, expiresAt: fromNow(KEPT_MS) } },
         upsert: true,
       },
     })),
+    { writeConcern: { w: 1 } },
   );
 
 /**
@@ -123,9 +124,8 @@ export async function salesDays(wholesalerId, dates) {
   ]);
   const days = byId(stored, 'date');
   const isOutdated = date =>
-    countsOn(date) &&
     Object.entries(countsOn(date)).some(([name, count]) => days.get(date)?.[name] !== count);
-  const runs = runsOf(dates.filter(isOutdated));
+  const runs = runsOf(dates.filter(countsOn), isOutdated);
   const rebuilt = (await Promise.all(runs.map(run => summarise(wholesalerId, run)))).flat();
   if (rebuilt.length > 0) await store(wholesalerId, rebuilt);
   rebuilt.forEach(day => days.set(day.date, day));
