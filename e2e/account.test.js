@@ -72,6 +72,7 @@ test('an old sign-in confirms by a fresh code to set a password, which then sign
   const other = await app.visit();
   await press(other, 'Use a password');
   await fill(other, { Email: salon.email, Password: 'marigold and henna' });
+  await checkAccessibility(other);
   await press(other, 'Sign in');
   await other.getByRole('tab', { name: 'Browse' }).waitFor();
 });

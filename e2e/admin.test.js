@@ -179,6 +179,7 @@ test('a deletion is asked for at its web address, and completing it erases the d
   await checkAccessibility(page);
   await press(page, /Lotus Parlour/);
   await see(page, 'Close their open order first.');
+  await checkAccessibility(page);
   await isDisabled(button(page, 'Complete deletion'));
   await act(admin, '/orders', order, 'cancel', { reason: 'The salon is closing' });
   await press(page, 'Refresh');

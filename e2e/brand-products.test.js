@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import mongoose from 'mongoose';
+import sharp from 'sharp';
 import { act } from '../backend/test/support/market.js';
 import { plainPicture } from '../backend/test/support/pictures.js';
 import { eventually } from '../backend/test/support/server.js';
@@ -31,22 +32,26 @@ const confirm = (page, name) => press(dialog(page), name);
 const holds = (page, label, value) =>
   eventually(async () => (await field(page, label).inputValue()) === value);
 const chooseTab = (page, name) => page.getByRole('radio', { name }).click();
-const picture = async name => ({
+const picture = async (name, width) => ({
   name: `${name}.png`,
   mimeType: 'image/png',
-  buffer: await plainPicture(name).png().toBuffer(),
+  buffer: await plainPicture(name, width).png().toBuffer(),
 });
 
 test('a brand lists a product with ordered images, then duplicates it for the next shade', async () => {
   const brand = await market.member('brand');
   const page = await app.visitAs(brand, 'products');
   await see(page, 'List your first product');
+  await checkAccessibility(page);
   await press(page, 'Add product');
+  await press(page, 'Submit');
+  await see(page, 'Check: Name, Category, SKU, MRP');
   await field(page, 'Name').fill('Crème Colour 4.25');
   await press(page, 'Submit');
-  await see(page, 'Enter the SKU.');
+  await see(page, 'Check: Category, SKU, MRP');
   await press(page, /^Category/);
   await dialog(page).getByRole('radio', { name: 'Colour' }).waitFor();
+  await checkAccessibility(page);
   assert.equal(await dialog(page).getByRole('radio', { name: 'Hair', exact: true }).count(), 0);
   await dialog(page).getByRole('radio', { name: 'Colour' }).click();
   await field(page, 'SKU').fill('KC-425');
@@ -94,6 +99,33 @@ test('a brand lists a product with ordered images, then duplicates it for the ne
   );
 });
 
+test('images that are picked together keep their order, though the first is slowest', async () => {
+  const brand = await market.member('brand');
+  const { id } = await market.draft(brand);
+  const page = await app.visitAs(brand, `products/${id}`);
+  const widths = [10, 20, 30];
+  const files = await Promise.all(widths.map(width => picture('teal', width)));
+  await server.delay('POST /files', 500);
+  await chooseFile(page, button(page, 'Add images'), files);
+  await see(page, '3 of 5');
+  await press(page, 'Save draft');
+  await see(page, 'Draft · 1');
+
+  const { images } = await brand.get(`/products/${id}`);
+  const widthOf = async key => (await sharp(await brand.get(`/files/${key}`)).metadata()).width;
+  assert.deepEqual(await Promise.all(images.map(widthOf)), widths);
+});
+
+test('the rupee sign stays clear of the first digit of an MRP', async () => {
+  const page = await app.visitAs(await market.member('brand'), 'products/new');
+  const sign = await text(page, '₹', { exact: true }).boundingBox();
+  const digitsStart = await field(page, 'MRP').evaluate(
+    input =>
+      input.getBoundingClientRect().x + parseFloat(window.getComputedStyle(input).paddingLeft),
+  );
+  assert.ok(digitsStart > sign.x + sign.width);
+});
+
 test('a 409 shows both values, keeps what was typed, and does not undo the other edit', async () => {
   const brand = await market.member('brand');
   const draft = await market.draft(brand);
@@ -130,6 +162,8 @@ test('leaving with unsaved changes asks first, and a draft can be deleted', asyn
   await text(page, 'Argan Oil').click();
   await field(page, 'Name').fill('Argan Elixir');
   await press(page, 'Back');
+  await see(page, 'Leave without saving?');
+  await checkAccessibility(page);
   await confirm(page, 'Keep editing');
   await holds(page, 'Name', 'Argan Elixir');
   await press(page, 'Back');

@@ -57,7 +57,7 @@ test('check 1: a salon registers with GPS and a document, and approval opens Bro
   await see(page, 'Location pinned');
   await checkAccessibility(page);
   await attachLicence(page);
-  await see(page, '+919876543210');
+  await see(page, '+91 98765 43210');
   await checkAccessibility(page);
   await submit(page);
   await checkAccessibility(page);

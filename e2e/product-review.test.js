@@ -64,6 +64,7 @@ test('each decision opens the next product, and a revision shows its MRP change 
   await see(page, 'What changes');
   await see(page, '₹562.50');
   await see(page, 'MRP +12.5%');
+  await checkAccessibility(page);
   await press(page, 'Reject');
   await field(page, 'Reason').fill('Too high');
   await press(dialog(page), 'Reject');

@@ -76,6 +76,8 @@ test('a brand corrects a column, sets a category, skips a faulty row and submits
     items.map(({ sku, mrpPaise, categoryId, status }) => [sku, mrpPaise, categoryId, status]),
     [['007', 125_000, styling.id, 'pending']],
   );
+  await page.reload();
+  await see(page, 'This file has been applied already.');
   await press(page, 'Import another file');
   assert.equal((await downloaded(page, 'Download products'))[0].SKU, '007');
 });

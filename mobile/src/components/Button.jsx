@@ -11,6 +11,11 @@ const LOOKS = {
   destroy: { mode: 'contained', buttonColor: colors.rose },
 };
 
+function useIsDisabled({ disabled, writes }) {
+  const isOnline = useIsOnline();
+  return Boolean(disabled || (writes && !isOnline));
+}
+
 /** With `writes`, it is disabled while offline. `busy` shows a spinner and ignores further taps. */
 export function Button({
   look = 'primary',
@@ -23,13 +28,13 @@ export function Button({
   style,
   ...props
 }) {
-  const isOnline = useIsOnline();
+  const isDisabled = useIsDisabled({ disabled, writes });
   return (
     <PaperButton
       {...LOOKS[look]}
       compact
       loading={busy}
-      disabled={Boolean(disabled || (writes && !isOnline))}
+      disabled={isDisabled}
       onPress={() => busy || onPress()}
       style={[styles.button, grow && styles.grow, style]}
       contentStyle={[styles.content, look !== 'quiet' && styles.padded]}
@@ -51,15 +56,15 @@ export function IconButton({
   style,
   ...props
 }) {
-  const isOnline = useIsOnline();
+  const isDisabled = useIsDisabled({ disabled, writes });
   return (
     <PaperIconButton
       accessibilityLabel={label}
       iconColor={color}
       size={22}
-      disabled={Boolean(disabled || (writes && !isOnline))}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.icon, style]}
+      style={[styles.icon, isDisabled && styles.faded, style]}
       {...props}
     />
   );
@@ -67,6 +72,7 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: corners.pill, minWidth: TOUCH, maxWidth: '100%' },
+  faded: { opacity: 0.45 },
   grow: { flexGrow: 1 },
   content: { minHeight: TOUCH },
   padded: { paddingHorizontal: space.md },

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, corners, space, TOUCH } from '../theme';
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { Hairline, Row, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -44,7 +45,7 @@ export function Section({ title, action, style, children }) {
   return (
     <Stack style={[styles.section, style]}>
       {title ? (
-        <Row between>
+        <Row between wrap style={styles.sectionHead}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
@@ -71,9 +72,7 @@ export function LinkRow({ icon, title, text, onPress, children }) {
   return (
     <Tappable onPress={onPress}>
       <Row gap="md">
-        <View style={styles.tile}>
-          <Icon name={icon} color={colors.accent} />
-        </View>
+        <IconTile icon={icon} />
         <Stack gap="none" grow>
           <Text variant="strong">{title}</Text>
           {text ? <Text variant="caption">{text}</Text> : null}
@@ -93,12 +92,5 @@ const styles = StyleSheet.create({
   card: { ...surface, borderRadius: corners.md, padding: space.md, gap: space.sm },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   section: { ...surface, borderRadius: corners.lg, padding: space.lg },
-  tile: {
-    width: TOUCH,
-    height: TOUCH,
-    borderRadius: corners.md,
-    backgroundColor: colors.accentTint,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  sectionHead: { rowGap: 0 },
 });

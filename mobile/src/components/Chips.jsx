@@ -17,7 +17,7 @@ export function Chip({ label, count, chosen = false, icon, opens, role = 'button
     >
       <Row gap="xs" style={[styles.chip, chosen && styles.chosen]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" lines={1} style={{ color }}>
+        <Text variant="label" lines={opens ? 1 : 2} style={{ color }}>
           {count === undefined ? label : `${label} · ${count}`}
         </Text>
         {opens && <Icon name="chevron-down" size={16} color={color} />}

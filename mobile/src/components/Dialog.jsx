@@ -1,5 +1,14 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { reason as anyReason } from '#domain/schemas/fields.js';
@@ -13,6 +22,16 @@ import { Row, Stack } from './Layout';
 import { WriteError } from './Notice';
 import { Text } from './Text';
 
+/** iOS may refuse a modal that opens just as another closes, so there it waits a moment. */
+function useCanPresent() {
+  const [canPresent, setCanPresent] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setCanPresent(true));
+    return () => clearTimeout(timer);
+  }, []);
+  return canPresent;
+}
+
 /**
  * Open for as long as it is rendered: a sheet at the foot of a phone, a box on a wide window.
  * A `list` brings its own scrolling. With `holdsInput`, a stray tap outside does not close it.
@@ -21,8 +40,10 @@ export function Dialog({ title, onClose, footer, list, holdsInput, children }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
+  const canPresent = useCanPresent();
   return (
     <Modal
+      visible={canPresent}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -57,7 +78,10 @@ export function Dialog({ title, onClose, footer, list, holdsInput, children }) {
           {list ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, footer && styles.aboveFooter]}
+            >
               {children}
             </ScrollView>
           )}
@@ -167,6 +191,7 @@ const styles = StyleSheet.create({
   tall: { height: 600 },
   header: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.sm },
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  aboveFooter: { paddingBottom: space.xs },
+  footer: { padding: space.lg, paddingTop: space.md },
   suggestions: { rowGap: 0 },
 });

@@ -166,7 +166,8 @@ const styles = StyleSheet.create({
   tall: { minHeight: 96 },
   typed: { fontFamily: type.body.fontFamily, minWidth: 0 },
   tallContent: { paddingTop: space.md, paddingBottom: space.md },
-  afterPrefix: { paddingLeft: space.xxl + space.xs },
+  // In a browser, Paper's own paddingHorizontal would beat a paddingLeft.
+  afterPrefix: { paddingHorizontal: space.xxl + space.xs },
   affixes: { position: 'absolute', inset: 0, paddingHorizontal: space.lg, pointerEvents: 'none' },
   outline: { borderRadius: corners.md },
   switchRow: { minHeight: TOUCH },

@@ -62,4 +62,7 @@ export function WriteError({ write, onRetry }) {
   );
 }
 
+/** Catches a write's failure that a `WriteError` already shows. */
+export const shownElsewhere = () => {};
+
 const styles = StyleSheet.create({ notice: { borderRadius: corners.md, padding: space.md } });

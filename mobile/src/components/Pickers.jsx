@@ -75,75 +75,68 @@ export function CategoryPicker({ title, value, leavesOnly, exceptId, onChoose, o
   );
 }
 
-/** A chip that filters by category. `value` is its id. */
-export function CategoryFilter({ value, onChange }) {
-  const { t } = useTranslation();
+/** A chip that opens `picker`, which gets `{ value, onChoose, onClose }` and any other props. */
+export function FilterChip({ picker: Picker, label, value, onChange, ...pickerProps }) {
   const [isOpen, setIsOpen] = useState(false);
-  const name = useCategories().data?.byId[value]?.name;
+  const onClose = () => setIsOpen(false);
+  function onChoose(chosen) {
+    onChange(chosen);
+    onClose();
+  }
   return (
     <>
-      <Chip
-        opens
-        label={name ?? t('filters.category')}
-        chosen={Boolean(value)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <CategoryPicker value={value} onChoose={onChange} onClose={() => setIsOpen(false)} />
-      )}
+      <Chip opens label={label} chosen={Boolean(value)} onPress={() => setIsOpen(true)} />
+      {isOpen && <Picker {...{ value, onChoose, onClose }} {...pickerProps} />}
     </>
   );
 }
 
-function BrandOption({ item, chosenId, choose }) {
+/** A chip that filters by category. `value` is its id. */
+export function CategoryFilter(props) {
+  const { t } = useTranslation();
+  const name = useCategories().data?.byId[props.value]?.name;
+  return <FilterChip picker={CategoryPicker} label={name ?? t('filters.category')} {...props} />;
+}
+
+function BrandOption({ item, chosenId, onChoose }) {
   return (
     <Option
       label={item.name}
       note={item.productCount}
       chosen={item.id === chosenId}
-      onPress={() => choose(item)}
+      onPress={() => onChoose(item)}
     />
   );
 }
 
-function BrandPicker({ value, status, choose, onClose }) {
+function BrandPicker({ value, status, onChoose, onClose }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   return (
     <Dialog list title={t('filters.brand')} onClose={onClose}>
       <ListControls>
         <SearchBox label={t('filters.searchBrands')} onSearch={setQ} />
-        <Option label={t('filters.allBrands')} chosen={!value} onPress={() => choose(undefined)} />
+        <Option
+          label={t('filters.allBrands')}
+          chosen={!value}
+          onPress={() => onChoose(undefined)}
+        />
       </ListControls>
       <PagedList
         filtered
         query={useBrands({ q, status })}
         row={BrandOption}
-        rowProps={{ chosenId: value?.id, choose }}
+        rowProps={{ chosenId: value?.id, onChoose }}
       />
     </Dialog>
   );
 }
 
 /** A chip that filters by brand. `value` is `{ id, name }`; an admin may ask for a `status`. */
-export function BrandFilter({ value, status, onChange }) {
+export function BrandFilter(props) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  function choose(brand) {
-    onChange(brand);
-    setIsOpen(false);
-  }
-  return (
-    <>
-      <Chip
-        opens
-        label={value?.name ?? t('filters.brand')}
-        chosen={Boolean(value)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <BrandPicker {...{ value, status, choose }} onClose={() => setIsOpen(false)} />}
-    </>
-  );
+  const label = props.value?.name ?? t('filters.brand');
+  return <FilterChip picker={BrandPicker} label={label} {...props} />;
 }
 
 const styles = StyleSheet.create({

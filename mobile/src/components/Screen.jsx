@@ -47,30 +47,31 @@ function OfflineBanner() {
   );
 }
 
-function Header({ title, subtitle, actions, onBack, isTab, isPane }) {
+function Header({ title, subtitle, actions, isTab, isPane, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
   const isPushed = !isTab && !isPane && navigation.getState().routes[0].key !== route.key;
-  const goBack = onBack ?? (isPushed && navigation.goBack);
   useEffect(() => {
     if (!isPane) navigation.setOptions({ title });
   }, [navigation, title, isPane]);
 
   return (
-    <Row gap="xs" style={[styles.header, goBack && styles.headerWithBack]}>
-      {goBack ? <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} /> : null}
+    <Row gap="xs" style={[style, styles.header, isPushed && styles.headerWithBack]}>
+      {isPushed && (
+        <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+      )}
       <Stack gap="none" grow>
         <Text
           variant={isTab && !isPane ? 'title' : 'section'}
-          lines={1}
+          lines={isPane ? 1 : 2}
           role="heading"
           aria-level={isPane ? 2 : 1}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" lines={1}>
+          <Text variant="caption" lines={isPane ? 1 : 2}>
             {subtitle}
           </Text>
         ) : null}
@@ -108,6 +109,7 @@ export function Screen({ list, refresh = list, wide, actions, footer, children, 
         <Header
           {...header}
           {...{ isTab, isPane }}
+          style={column}
           actions={
             <>
               {actions}
@@ -144,7 +146,12 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
   top: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.line },
-  header: { minHeight: 58, paddingLeft: space.lg, paddingRight: space.sm },
+  header: {
+    minHeight: 58,
+    paddingVertical: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
   headerWithBack: { paddingLeft: space.xs },
   banner: {
     backgroundColor: tones.amber.tint,

@@ -29,7 +29,7 @@ export function EmptyState({ icon = 'tray', title, text, action }) {
   );
 }
 
-export function Skeleton() {
+function Skeleton() {
   const { t } = useTranslation();
   return (
     <Stack role="progressbar" aria-label={t('common.loading')}>
@@ -53,6 +53,9 @@ export function MissingData({ query }) {
     );
   }
   if (!query.error) return <Skeleton />;
+  if (query.error.status === 404) {
+    return <EmptyState icon="magnify" title={t('states.gone')} text={query.error.message} />;
+  }
   return (
     <EmptyState
       icon="alert-circle-outline"

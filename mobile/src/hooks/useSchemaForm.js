@@ -14,7 +14,7 @@ export function useSchemaForm(schema, defaultValues, options) {
     mode: 'onTouched',
     ...options,
   });
-  form.submitTo = send =>
+  form.submitTo = (send, onInvalid) =>
     form.handleSubmit(async values => {
       try {
         await send(values);
@@ -24,6 +24,6 @@ export function useSchemaForm(schema, defaultValues, options) {
           form.setError(field, { message }, { shouldFocus: index === 0 }),
         );
       }
-    });
+    }, onInvalid);
   return form;
 }

@@ -72,7 +72,7 @@ export default {
       title: 'Trading is paused',
       text: 'An admin has paused this account. Contact the association to have it reinstated.',
     },
-    stages: { submitted: 'Submitted', review: 'In review', trading: 'Start trading' },
+    stages: { submitted: 'Submitted', review: 'In review', trading: 'Trading' },
     submittedAt: 'Sent on {{at}}',
     sent: 'What you sent',
     fix: 'Edit and resubmit',

@@ -52,6 +52,8 @@ export default {
     change: '{{before}} → {{after}}',
     noRows: 'This file has no items',
     noRowsText: 'Add a row for each product under its header, and upload it again.',
+    over: 'This preview is closed',
+    expired: 'It has expired. Upload the file again.',
     updating: 'Updating the preview',
     pick: 'Pick the product',
     pickAnother: 'Change your pick',

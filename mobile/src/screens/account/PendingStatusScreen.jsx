@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/account';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
 import { Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { StatusPill } from '../../components/Pill';
@@ -13,7 +14,6 @@ import { AccountFoot } from './AccountFoot';
 import { BusinessFacts } from './registration/BusinessFacts';
 import { DocumentThumbs } from './registration/DocumentThumb';
 import { StepRail } from './registration/StepRail';
-import { IconTile } from './RoleIcon';
 
 // A suspended user has no socket to tell of a reinstatement.
 const SUSPENDED_POLL_MS = 15_000;

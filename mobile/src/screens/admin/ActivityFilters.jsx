@@ -1,47 +1,46 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser, useUsers } from '../../api/users';
-import { Chip } from '../../components/Chips';
 import { Dialog } from '../../components/Dialog';
 import { Stack } from '../../components/Layout';
 import { ListControls, PagedList } from '../../components/PagedList';
-import { Option } from '../../components/Pickers';
+import { FilterChip, Option } from '../../components/Pickers';
 import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import { nameOfUser } from './UserCard';
 
-function UserOption({ item, value, choose }) {
+function UserOption({ item, value, onChoose }) {
   const { t } = useTranslation();
   return (
     <Option
       label={nameOfUser(item)}
       note={item.role ? t(`roles.${item.role}`) : undefined}
       chosen={item.id === value}
-      onPress={() => choose(item.id)}
+      onPress={() => onChoose(item.id)}
     />
   );
 }
 
-function UserPicker({ value, choose, onClose }) {
+function UserPicker({ value, onChoose, onClose }) {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   return (
     <Dialog list title={t('admin.users.one')} onClose={onClose}>
       <ListControls>
         <SearchBox label={t('admin.users.search')} onSearch={setQ} />
-        <Option label={t('admin.activity.everyone')} chosen={!value} onPress={() => choose()} />
+        <Option label={t('admin.activity.everyone')} chosen={!value} onPress={() => onChoose()} />
       </ListControls>
-      <PagedList filtered query={useUsers({ q })} row={UserOption} rowProps={{ value, choose }} />
+      <PagedList filtered query={useUsers({ q })} row={UserOption} rowProps={{ value, onChoose }} />
     </Dialog>
   );
 }
 
-function ActionPicker({ value, choose, onClose }) {
+function ActionPicker({ value, onChoose, onClose }) {
   const { t } = useTranslation();
   const groups = Object.entries(t('admin.actions', { returnObjects: true }));
   return (
     <Dialog title={t('admin.activity.action')} onClose={onClose}>
-      <Option label={t('admin.activity.allActions')} chosen={!value} onPress={() => choose()} />
+      <Option label={t('admin.activity.allActions')} chosen={!value} onPress={() => onChoose()} />
       {groups.map(([type, actions]) => (
         <Stack key={type} gap="none">
           <Text variant="heading">{t(`admin.activity.groups.${type}`)}</Text>
@@ -51,7 +50,7 @@ function ActionPicker({ value, choose, onClose }) {
               indented
               label={label}
               chosen={value === `${type}.${verb}`}
-              onPress={() => choose(`${type}.${verb}`)}
+              onPress={() => onChoose(`${type}.${verb}`)}
             />
           ))}
         </Stack>
@@ -60,30 +59,15 @@ function ActionPicker({ value, choose, onClose }) {
   );
 }
 
-function Filter({ picker: Picker, label, value, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const onClose = () => setIsOpen(false);
-  function choose(chosen) {
-    onChange(chosen);
-    onClose();
-  }
-  return (
-    <>
-      <Chip opens label={label} chosen={Boolean(value)} onPress={() => setIsOpen(true)} />
-      {isOpen && <Picker {...{ value, choose, onClose }} />}
-    </>
-  );
-}
-
 export function UserFilter(props) {
   const { t } = useTranslation();
   const { data: user } = useUser(props.value, { enabled: Boolean(props.value) });
   const label = user ? nameOfUser(user) : t('admin.users.one');
-  return <Filter picker={UserPicker} label={label} {...props} />;
+  return <FilterChip picker={UserPicker} label={label} {...props} />;
 }
 
 export function ActionFilter(props) {
   const { t } = useTranslation();
   const label = t([`admin.actions.${props.value}.label`, 'admin.activity.action']);
-  return <Filter picker={ActionPicker} label={label} {...props} />;
+  return <FilterChip picker={ActionPicker} label={label} {...props} />;
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useQueueCounts } from '../../api/businesses';
 import { useCategories } from '../../api/filters';
 import { useOrderCounts } from '../../api/orders';
 import { Button } from '../../components/Button';
 import { Card, LinkRow, Section } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
 import { Row, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -12,12 +13,15 @@ import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { goToTab } from '../../navigation/goToTab';
 import { corners, space } from '../../theme';
-import { IconTile } from '../account/RoleIcon';
+
+// The longest title fits in this, so that larger text takes one column and breaks no word.
+const MIN_TILE_WIDTH = 130;
 
 function QueueTile({ name, icon, count, onPress }) {
   const { t } = useTranslation();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, { minWidth }]}>
       <Stack gap="none">
         <Text variant="heading">{t(`account.home.${name}.title`)}</Text>
         <Text variant="caption">

@@ -6,11 +6,10 @@ import { fetchSelection, useProduct, useProductAction } from '../../api/products
 import { Button } from '../../components/Button';
 import { ReasonDialog } from '../../components/Dialog';
 import { Row } from '../../components/Layout';
-import { Notice, WriteError } from '../../components/Notice';
+import { Notice, shownElsewhere, WriteError } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { hasData, Loaded } from '../../components/States';
 import { toast } from '../../components/Toasts';
-import { shownElsewhere } from '../products/Bulk';
 import { ProductUnderReview } from './ProductUnderReview';
 import { useProductQueueFilters } from './useProductQueueFilters';
 

@@ -14,8 +14,8 @@ export function ProductKindPill({ product }) {
   const { t } = useTranslation();
   if (product.pendingRevision) return <Pill tone="amber" label={t('products.review.revision')} />;
   if (product.status !== 'pending') return <StatusPill status={product.status} />;
-  const kind = product.approvedAt ? 'resubmitted' : 'new';
-  return <Pill tone="blue" label={t(`products.review.${kind}`)} />;
+  if (product.approvedAt) return <Pill tone="teal" label={t('products.review.resubmitted')} />;
+  return <Pill tone="blue" label={t('products.review.new')} />;
 }
 
 function WhatChanged({ product }) {

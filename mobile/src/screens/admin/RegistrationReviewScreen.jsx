@@ -28,9 +28,9 @@ export function SubmissionPill({
 }) {
   const { t } = useTranslation();
   if (!waitingSince) return <StatusPill status={regStatus} />;
-  if (pendingRevision) return <Pill tone="blue" label={t('account.review.change')} />;
+  if (pendingRevision) return <Pill tone="amber" label={t('account.review.change')} />;
   if (rejections?.length) return <Pill tone="teal" label={t('account.review.resubmitted')} />;
-  return <Pill tone="accent" label={t('account.review.new')} />;
+  return <Pill tone="blue" label={t('account.review.new')} />;
 }
 
 function WhatChanged({ business }) {

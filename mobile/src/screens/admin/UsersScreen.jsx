@@ -9,6 +9,7 @@ import { ListBesideDetail } from '../../components/ListBesideDetail';
 import { ListControls, PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { formatPhone } from '../../i18n/phone';
 import { UserCard } from './UserCard';
 import { UserDetail } from './UserDetailScreen';
 
@@ -16,7 +17,7 @@ function UserRow({ item, openId, open }) {
   return (
     <UserCard
       user={item}
-      note={item.business?.phone}
+      note={formatPhone(item.business?.phone)}
       chosen={item.id === openId}
       onPress={() => open(item.id)}
     />

@@ -5,14 +5,14 @@ import { useProductCounts, useProducts } from '../../api/products';
 import { Button, IconButton } from '../../components/Button';
 import { Card, LinkRow } from '../../components/Card';
 import { ChipChoice, ChipRow } from '../../components/Chips';
-import { WriteError } from '../../components/Notice';
+import { shownElsewhere, WriteError } from '../../components/Notice';
 import { ListControls, PagedList } from '../../components/PagedList';
 import { Pill, StatusPill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import { useSelection } from '../../hooks/useSelection';
-import { SelectAllBar, shownElsewhere, useBulkAction } from '../products/Bulk';
+import { SelectAllBar, useBulkAction } from '../products/Bulk';
 import { ProductRow } from '../products/ProductRow';
 
 function BrandProductRow({ item, selection, open }) {

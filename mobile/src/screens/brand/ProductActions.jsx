@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/Dialog';
 import { Row } from '../../components/Layout';
 import { leaveSaved } from '../../components/LeaveWarning';
+import { shownElsewhere } from '../../components/Notice';
 import { toast } from '../../components/Toasts';
-import { shownElsewhere } from '../products/Bulk';
 
 /** Withdraw, discard the revision, and delete. `act` is the editor's `useProductAction`. */
 export function ProductActions({ product, act, editor }) {

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { MAX_IMAGES, PICTURE_SIDE } from '#domain/files.js';
 import { Button, IconButton } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Field } from '../../components/Fields';
-import { Row, Stack } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { ProductPicture } from '../../components/Product';
 import { Text } from '../../components/Text';
+import { THUMB_SIDE, Uploads } from '../../components/Uploads';
 import { HAS_CAMERA, pickPhotos } from '../../device/pickers';
-import { colors, corners } from '../../theme';
-
-const SIDE = 52;
+import { colors } from '../../theme';
 
 function StoredImage({ images, index, onChange }) {
   const { t } = useTranslation();
@@ -22,7 +19,7 @@ function StoredImage({ images, index, onChange }) {
   return (
     <Row gap="none">
       <Row grow>
-        <ProductPicture image={image} side={SIDE} />
+        <ProductPicture image={image} side={THUMB_SIDE} />
         <Text variant="label">
           {index === 0 ? t('products.images.cover') : t('products.images.numbered', { number })}
         </Text>
@@ -49,49 +46,10 @@ function StoredImage({ images, index, onChange }) {
   );
 }
 
-function Upload({ upload, retry, discard }) {
-  const { t } = useTranslation();
-  const { file, progress, error } = upload;
-  return (
-    <Row>
-      <Image
-        aria-hidden
-        source={file.previewUri ? { uri: file.previewUri } : undefined}
-        style={styles.preview}
-      />
-      <Stack gap="xs" grow>
-        <Text variant="label" lines={1}>
-          {file.name}
-        </Text>
-        {error ? (
-          <Text variant="caption" tone="rose" role="alert">
-            {error.message}
-          </Text>
-        ) : (
-          <Stack>
-            <ProgressBar
-              progress={progress}
-              aria-label={t('products.images.uploading', { name: file.name })}
-            />
-          </Stack>
-        )}
-      </Stack>
-      {error?.isRetryable && (
-        <IconButton icon="refresh" writes label={t('common.retry')} onPress={() => retry(upload)} />
-      )}
-      <IconButton
-        icon="close"
-        label={t('products.images.cancel', { name: file.name })}
-        onPress={() => discard(upload)}
-      />
-    </Row>
-  );
-}
-
 /** `uploader` is the `useUploads` that fills `images`. */
 export function ProductImages({ images, error, uploader, onChange }) {
   const { t } = useTranslation();
-  const { uploads, add, retry, discard } = uploader;
+  const { uploads, add } = uploader;
   const room = MAX_IMAGES - images.length - uploads.length;
   const addButton = (icon, label, options) => (
     <Button
@@ -108,9 +66,7 @@ export function ProductImages({ images, error, uploader, onChange }) {
       {images.map((image, index) => (
         <StoredImage key={image} {...{ images, index, onChange }} />
       ))}
-      {uploads.map(upload => (
-        <Upload key={upload.id} {...{ upload, retry, discard }} />
-      ))}
+      <Uploads uploader={uploader} />
       <Field error={error} hint={t('products.images.hint')}>
         {room > 0 && (
           <Row wrap>
@@ -123,7 +79,3 @@ export function ProductImages({ images, error, uploader, onChange }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { width: SIDE, height: SIDE, borderRadius: corners.sm, backgroundColor: colors.well },
-});

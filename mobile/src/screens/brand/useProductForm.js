@@ -64,19 +64,29 @@ export function useProductForm({ product, template, isSaving }) {
     if (isBehind) followProduct();
   }, [isBehind]);
 
+  /** Marks what a review needs and the form lacks, and says whether there was any. */
+  function markMissing(current, faults) {
+    const missing = Object.entries(missingForReview(current) ?? {}).filter(
+      ([field]) => !faults?.[field],
+    );
+    // They are listed from the foot of the form upward, after the category, which takes no focus.
+    missing.forEach(([field, message], index) =>
+      form.setError(field, { message }, { shouldFocus: !faults && index === missing.length - 1 }),
+    );
+    return missing.length > 0;
+  }
+
   /** A button's handler, which gives `send` the request. Fields left alone are not sent. */
   const saveWith = (send, { submit }) =>
-    form.submitTo(checked => {
-      const missing = Object.entries((submit && missingForReview(checked)) || {});
-      // They are listed from the foot of the form upward, after the category, which takes no focus.
-      missing.forEach(([field, message], index) =>
-        form.setError(field, { message }, { shouldFocus: index === missing.length - 1 }),
-      );
-      if (missing.length > 0) return undefined;
-      if (!base) return send({ ...checked, submit });
-      const { id, version } = base;
-      return send({ ...changedFields(withRevision(base), checked), id, version, submit });
-    });
+    form.submitTo(
+      checked => {
+        if (submit && markMissing(checked)) return undefined;
+        if (!base) return send({ ...checked, submit });
+        const { id, version } = base;
+        return send({ ...changedFields(withRevision(base), checked), id, version, submit });
+      },
+      faults => submit && markMissing(form.getValues(), faults),
+    );
 
   return {
     form,

@@ -71,6 +71,3 @@ export function useBulkAction(selection) {
   const report = outcome && <FailuresDialog outcome={outcome} onClose={() => setOutcome(null)} />;
   return { write, run, report };
 }
-
-/** For a write whose failure a `WriteError` already shows. */
-export const shownElsewhere = () => {};

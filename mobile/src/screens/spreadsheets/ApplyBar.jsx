@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Fields';
 import { Stack } from '../../components/Layout';
 import { WriteError } from '../../components/Notice';
+import { Progress } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { useSocketEvent } from '../../realtime/RealtimeProvider';
-import { Progress } from './Progress';
 
 function Choice({ label, hint, ...checkbox }) {
   return (

@@ -6,7 +6,7 @@ import { ChipChoice } from '../../components/Chips';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { MissingData } from '../../components/States';
+import { EmptyState, MissingData } from '../../components/States';
 import { ApplyBar } from './ApplyBar';
 import { ImportResult } from './ImportResult';
 import { MatchPicker } from './MatchPicker';
@@ -94,15 +94,30 @@ function Preview({ preview, apply }) {
   );
 }
 
-export function ImportPreviewScreen({ route }) {
+export function ImportPreviewScreen({ route, navigation }) {
   const { t } = useTranslation();
   const query = usePreview(route.params.id);
   const apply = useApplyImport(route.params.id);
   if (apply.isSuccess) return <ImportResult preview={query.data} outcome={apply.data} />;
   if (query.data) return <Preview preview={query.data} apply={apply} />;
+  const isOver = query.error && !query.error.isRetryable;
   return (
     <Screen title={t('spreadsheets.preview.title')}>
-      <MissingData query={query} />
+      {isOver ? (
+        <EmptyState
+          icon="file-table-outline"
+          title={t('spreadsheets.preview.over')}
+          text={
+            query.error.status === 404 ? t('spreadsheets.preview.expired') : query.error.message
+          }
+          action={{
+            label: t('spreadsheets.result.another'),
+            onPress: () => navigation.popTo('Spreadsheets'),
+          }}
+        />
+      ) : (
+        <MissingData query={query} />
+      )}
     </Screen>
   );
 }

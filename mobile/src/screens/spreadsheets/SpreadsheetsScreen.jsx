@@ -10,13 +10,13 @@ import { Section } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Layout';
 import { WriteError } from '../../components/Notice';
+import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
 import { pickFile } from '../../device/pickers';
 import { colors, corners, space } from '../../theme';
 import { OrderExport } from './OrderExport';
-import { Progress } from './Progress';
 
 function ImportSection({ kind, onPreview }) {
   const { t } = useTranslation();

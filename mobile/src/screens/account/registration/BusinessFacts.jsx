@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Fact } from '../../../components/Card';
 import { Changes } from '../../../components/Changes';
 import { Row } from '../../../components/Layout';
+import { formatPhone } from '../../../i18n/phone';
 import { DocumentThumbs } from './DocumentThumb';
 
 const COMPARED = [
@@ -22,6 +23,7 @@ export const formatPin = ({ lat, lng }) => `${lat}, ${lng}`;
 
 const WRITERS = {
   type: ({ type }) => t(`roles.${type}`),
+  phone: ({ phone }) => formatPhone(phone),
   location: business =>
     business.lat === null ? t('account.location.centre') : formatPin(business),
 };

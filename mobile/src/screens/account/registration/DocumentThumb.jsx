@@ -1,20 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
 import { isPdfKey } from '#domain/files.js';
 import { useDocumentLink, useOpenDocument } from '../../../api/files';
 import { Tappable } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { toast } from '../../../components/Toasts';
-import { colors, corners } from '../../../theme';
-import { IconTile } from '../RoleIcon';
-
-const SIDE = 56;
-
-/** The picture at `uri`, or `icon` while there is none. */
-export function Thumb({ uri, icon }) {
-  if (!uri) return <IconTile icon={icon} tone="neutral" size={SIDE} />;
-  return <Image aria-hidden source={{ uri }} style={styles.picture} />;
-}
+import { Thumb } from '../../../components/Uploads';
 
 /** Opens its document when tapped. */
 export function DocumentThumb({ documentKey, number }) {
@@ -44,14 +34,3 @@ export function DocumentThumbs({ keys }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: {
-    width: SIDE,
-    height: SIDE,
-    borderRadius: corners.md,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.well,
-  },
-});

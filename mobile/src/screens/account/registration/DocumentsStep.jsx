@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { isPdfKey, MAX_DOCUMENTS, PICTURE_SIDE } from '#domain/files.js';
 import { useDocumentLink } from '../../../api/files';
 import { Button, IconButton } from '../../../components/Button';
-import { Card, Section } from '../../../components/Card';
+import { Section } from '../../../components/Card';
 import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Fields';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { Uploads } from '../../../components/Uploads';
 import { HAS_CAMERA, pickFile, pickPhotos } from '../../../device/pickers';
-import { Progress } from '../../spreadsheets/Progress';
-import { DocumentThumb, Thumb } from './DocumentThumb';
+import { colors } from '../../../theme';
+import { DocumentThumb } from './DocumentThumb';
 
 const side = PICTURE_SIDE.document;
 const SOURCES = [
@@ -42,78 +43,37 @@ function SourceButtons({ room, onPick }) {
   );
 }
 
-function DocumentCard({ documentKey, number, name, onReplace, onRemove }) {
+function DocumentRow({ documentKey, number, name, onReplace, onRemove }) {
   const { t } = useTranslation();
   // A draft can outlive its uploads.
   const isGone = useDocumentLink(documentKey).error?.status === 404;
   const kind = isPdfKey(documentKey) ? 'pdf' : 'photo';
   return (
-    <Card>
-      <Row>
-        <DocumentThumb {...{ documentKey, number }} />
-        <Stack gap="none" grow>
-          <Text variant="strong" lines={1}>
-            {name ?? t('account.documents.numbered', { number })}
-          </Text>
-          <Text variant="caption" tone={isGone ? 'rose' : 'green'}>
-            {t(`account.documents.${isGone ? 'gone' : kind}`)}
-          </Text>
-        </Stack>
-        <Row gap="none">
-          <IconButton
-            writes
-            icon="swap-horizontal"
-            label={t('account.documents.replace', { number })}
-            onPress={onReplace}
-          />
-          <IconButton
-            icon="delete-outline"
-            label={t('account.documents.remove', { number })}
-            onPress={onRemove}
-          />
-        </Row>
-      </Row>
-    </Card>
-  );
-}
-
-function UploadCard({ upload, files }) {
-  const { t } = useTranslation();
-  const { file, error, progress } = upload;
-  const name = file.name ?? t('account.documents.unnamed');
-  return (
-    <Card>
-      <Row>
-        <Thumb uri={file.previewUri} icon={error ? 'file-alert-outline' : 'file-upload-outline'} />
-        <Stack gap="none" grow>
-          {error ? (
-            <Text variant="strong" lines={1}>
-              {name}
-            </Text>
-          ) : (
-            <Progress label={t('account.documents.uploading', { name })} share={progress} />
-          )}
-        </Stack>
-        <IconButton
-          icon="close"
-          label={t('account.documents.discard', { name })}
-          onPress={() => files.discard(upload)}
-        />
-      </Row>
-      {error && (
-        <Text variant="caption" tone="rose" role="alert">
-          {error.message}
+    <Row>
+      <DocumentThumb {...{ documentKey, number }} />
+      <Stack gap="none" grow>
+        <Text variant="label" lines={2}>
+          {name ?? t('account.documents.numbered', { number })}
         </Text>
-      )}
-      {error?.isRetryable && (
-        <Button
+        <Text variant="caption" tone={isGone ? 'rose' : 'green'}>
+          {t(`account.documents.${isGone ? 'gone' : kind}`)}
+        </Text>
+      </Stack>
+      <Row gap="none">
+        <IconButton
           writes
-          look="secondary"
-          label={t('common.retry')}
-          onPress={() => files.retry(upload)}
+          icon="swap-horizontal"
+          label={t('account.documents.replace', { number })}
+          onPress={onReplace}
         />
-      )}
-    </Card>
+        <IconButton
+          icon="trash-can-outline"
+          color={colors.rose}
+          label={t('account.documents.remove', { number })}
+          onPress={onRemove}
+        />
+      </Row>
+    </Row>
   );
 }
 
@@ -135,7 +95,7 @@ export function DocumentsStep({ form, values: { documents }, files, setDocuments
     >
       <Text tone="neutral">{t('account.documents.which')}</Text>
       {documents.map((key, index) => (
-        <DocumentCard
+        <DocumentRow
           key={key}
           documentKey={key}
           number={index + 1}
@@ -144,9 +104,7 @@ export function DocumentsStep({ form, values: { documents }, files, setDocuments
           onRemove={() => setDocuments(documents.filter(other => other !== key))}
         />
       ))}
-      {files.uploads.map(upload => (
-        <UploadCard key={upload.id} {...{ upload, files }} />
-      ))}
+      <Uploads uploader={files} />
       <Field error={form.formState.errors.documents?.message} hint={t('account.documents.limits')}>
         {room > 0 && <SourceButtons room={room} onPick={picking => files.add(picking)} />}
       </Field>

@@ -50,6 +50,8 @@ export function StepRail({ labels, current, onChoose }) {
             tone={index === current ? 'accent' : undefined}
             center
             lines={1}
+            // Four labels share 320 px, and the step's own heading is below.
+            maxFontSizeMultiplier={1}
           >
             {label}
           </Text>

@@ -25,14 +25,14 @@ function ZoomedPicture({ uri, label, zoom }) {
         ref={down}
         nestedScrollEnabled
         tabIndex={0}
-        onContentSizeChange={() => down.current.scrollTo({ y: middleOf(HEIGHT), animated: false })}
+        onContentSizeChange={() => down.current?.scrollTo({ y: middleOf(HEIGHT), animated: false })}
       >
         <ScrollView
           ref={across}
           horizontal
           tabIndex={0}
           onContentSizeChange={() =>
-            across.current.scrollTo({ x: middleOf(width), animated: false })
+            across.current?.scrollTo({ x: middleOf(width), animated: false })
           }
         >
           <Image

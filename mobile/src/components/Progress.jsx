@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { colors, corners } from '../../theme';
+import { Stack } from './Layout';
+import { Text } from './Text';
+import { colors, corners } from '../theme';
 
 const SLIVER_PCT = 4;
 
