@@ -247,3 +247,13 @@ test('two admins deciding at once produce one decision', async () => {
     assert.equal(items.filter(({ action }) => action !== 'business.register').length, 1);
   }
 });
+
+test('a salon’s record can be sent back whole, with one field changed', async () => {
+  const salon = await member('salon');
+  const { business } = await salon.get('/me');
+  const saved = await salon.patch(`/businesses/${business.id}`, {
+    ...business,
+    contactName: 'Asha',
+  });
+  assert.deepEqual([saved.contactName, saved.pendingRevision], ['Asha', null]);
+});

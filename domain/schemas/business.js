@@ -62,5 +62,10 @@ const withWholeLocation = schema =>
     message: 'Give both latitude and longitude.',
   });
 
-export const newBusiness = withWholeLocation(businessFields);
-export const businessEdit = withWholeLocation(businessFields.partial().extend({ version }));
+// A brand's or salon's record has a null radius, and must be accepted when it is sent back.
+const sentFields = businessFields.extend({
+  deliveryRadiusKm: businessFields.shape.deliveryRadiusKm.nullable(),
+});
+
+export const newBusiness = withWholeLocation(sentFields);
+export const businessEdit = withWholeLocation(sentFields.partial().extend({ version }));
