@@ -9,6 +9,7 @@ import {
   dialog,
   field,
   isDisabled,
+  openTab,
   press,
   see,
   seeNo,
@@ -76,6 +77,18 @@ test('an admin adds, renames and reorders categories, and is warned before produ
   await field(page, 'Name').fill('Shampoo');
   await press(dialog(page), 'Add and move');
   await button(page, 'Change Shampoo').waitFor();
+});
+
+test('the browser’s Back does not leave a dialog over another screen', async () => {
+  const page = await app.visitAs(admin, 'home');
+  await openTab(page, 'Categories');
+  await press(page, 'Add category');
+  await field(page, 'Name').waitFor();
+  await page.goBack();
+  await dialog(page).waitFor({ state: 'detached' });
+  await press(page, /^Registrations/);
+  await see(page, 'No registrations are waiting');
+  await checkAccessibility(page);
 });
 
 test('check 12: a suspended user who signs in sees Suspended, and no role feature', async () => {

@@ -59,7 +59,7 @@ export function ChipChoice({ label, options, value, onChange, wrap }) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minWidth: TOUCH, maxWidth: 260 },
+  target: { justifyContent: 'center', minWidth: TOUCH, maxWidth: 260, paddingVertical: space.xs },
   chip: {
     minHeight: 36,
     justifyContent: 'center',

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { reason as anyReason } from '#domain/schemas/fields.js';
+import { useIsOnScreen } from '../hooks/useIsOnScreen';
 import { useIsWide } from '../hooks/useIsWide';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { colors, corners, space, widths } from '../theme';
@@ -41,9 +42,11 @@ export function Dialog({ title, onClose, footer, list, holdsInput, children }) {
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   const canPresent = useCanPresent();
+  // A browser's Back can leave the screen beneath it.
+  const isOnScreen = useIsOnScreen();
   return (
     <Modal
-      visible={canPresent}
+      visible={canPresent && isOnScreen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -70,7 +73,7 @@ export function Dialog({ title, onClose, footer, list, holdsInput, children }) {
           ]}
         >
           <Row style={styles.header}>
-            <Text variant="section" role="heading" aria-level={2} grow>
+            <Text variant="section" role="heading" aria-level={2} lines={3} grow>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

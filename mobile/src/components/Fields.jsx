@@ -176,6 +176,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     borderRadius: corners.md,
     borderWidth: 1,
     borderColor: colors.line,

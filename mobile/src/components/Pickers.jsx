@@ -140,7 +140,7 @@ export function BrandFilter(props) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  option: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   indented: { paddingLeft: space.xl },
   parent: { paddingTop: space.md, paddingBottom: space.xs },
 });

@@ -54,7 +54,7 @@ export function MissingData({ query }) {
   }
   if (!query.error) return <Skeleton />;
   if (query.error.status === 404) {
-    return <EmptyState icon="magnify" title={t('states.gone')} text={query.error.message} />;
+    return <EmptyState icon="magnify" title={t('states.gone')} text={t('states.goneText')} />;
   }
   return (
     <EmptyState

@@ -1,6 +1,6 @@
 export const queue = {
   title: 'Products',
-  search: 'Search name, brand or SKU',
+  search: 'Name, brand or SKU',
   views: { pending: 'Waiting', approved: 'Live' },
   oldestFirst: 'Longest wait first',
   choose: 'Choose a product to review',

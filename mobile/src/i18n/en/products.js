@@ -40,7 +40,7 @@ export default {
     failed_other: '{{count}} products were left out',
   },
   home: {
-    search: 'Search by name, size or SKU',
+    search: 'Name, size or SKU',
     status: 'Status',
     add: 'Add product',
     import: 'Import a spreadsheet',
@@ -72,11 +72,11 @@ export default {
     },
   },
   editor: {
-    title: 'Edit product',
+    title: 'Product',
     newTitle: 'New product',
     details: 'Details',
     nameHint: 'Include the shade or variant, as on the pack.',
-    unitExample: 'e.g. 250 ml',
+    unitHint: 'Such as 250 ml',
     chooseCategory: 'Choose a category',
     mrpHint_zero: 'As printed on the pack, including GST.',
     mrpHint_one: 'Including GST. A new MRP, once approved, reprices 1 wholesaler’s offer.',

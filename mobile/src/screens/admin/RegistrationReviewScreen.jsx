@@ -53,11 +53,12 @@ function Review({ business, open }) {
   const [seenVersion, setSeenVersion] = useState(business.version);
   const proposed = withRevision(business);
   const { waitingSince, flags, rejections } = business;
+  const [wasWaiting] = useState(Boolean(waitingSince));
   const subtitle = [
     t(`roles.${business.type}`),
     waitingSince && t('account.review.submitted', { ago: formatAgo(waitingSince) }),
   ];
-  const footer = (
+  const footer = (wasWaiting || Boolean(waitingSince)) && (
     <Decision
       {...{ business, seenVersion, open }}
       onSeen={() => setSeenVersion(business.version)}

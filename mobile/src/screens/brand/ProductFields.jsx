@@ -45,7 +45,7 @@ export function ProductFields({ form, offerCount, children }) {
         />
         <CategoryField {...fieldFor('categoryId')} />
         <Row top gap="md">
-          <TextField grow {...fieldFor('unit')} placeholder={t('products.editor.unitExample')} />
+          <TextField grow {...fieldFor('unit')} hint={t('products.editor.unitHint')} />
           <TextField grow {...fieldFor('sku')} autoCapitalize="characters" autoCorrect={false} />
         </Row>
         <MoneyField
