@@ -13,7 +13,7 @@ import { formatDay } from '../../i18n/dates';
 import { AccountSummary } from '../account/AccountSummary';
 import { OrderCard } from '../orders/OrderCard';
 import { UserActions } from './UserActions';
-import { nameOfUser, standingOf } from './UserCard';
+import { standingOf } from './UserCard';
 
 function OpenOrders({ user }) {
   const { t } = useTranslation();
@@ -99,7 +99,7 @@ export function UserDetail({ id }) {
   return (
     <Screen
       refresh
-      title={data ? nameOfUser(data) : t('admin.users.one')}
+      title={t('admin.users.one')}
       footer={canAct ? <UserActions user={data} /> : null}
     >
       <Loaded query={query}>
