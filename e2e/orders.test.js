@@ -63,6 +63,7 @@ test('check 7: accepting 8 of 10 leaves 2, and an order for 5 cannot be accepted
   await press(page, 'Reject');
   await press(page, 'Reject order');
   await see(page, 'Give a reason.');
+  await checkAccessibility(page);
   await press(dialog(page), 'Out of stock');
   await press(page, 'Reject order');
   await see(page, 'Rejected by the wholesaler');
@@ -72,6 +73,8 @@ test('check 8: a salon cancels a placed order, and an accepted one has no Cancel
   const { salon, place } = await trade();
   const [placed, accepted] = [await place(1), await place(2, 'accept')];
   const page = await app.visitAs(salon, 'orders');
+  await see(page, placed.number);
+  await checkAccessibility(page);
   await openOrder(page, placed);
   await confirm(page, 'Cancel order');
   await see(page, 'Cancelled', { exact: true });
@@ -135,6 +138,7 @@ test('a salon and its wholesaler see each other’s changes with no refresh', as
   await checkAccessibility(seller);
   await press(seller, 'Send request');
   await see(buyer, '2 instead of 6');
+  await checkAccessibility(buyer);
   await press(buyer, 'Edit order');
   assert.equal(await field(buyer, 'Quantity: Argan Oil').inputValue(), '2');
   await press(buyer, 'Back');
@@ -191,6 +195,13 @@ test('an edit explains minimums and new prices, adds from the shelf, and survive
   await button(page, 'Cancel order').waitFor();
   const saved = await salon.get(`/orders/${order.id}`);
   assert.deepEqual([saved.totalPaise, saved.note], [600_000, 'After 4 pm']);
+});
+
+test('a wholesaler with no offers is led from Orders to the catalogue', async () => {
+  const page = await app.visitAs(await market.member('wholesaler'), 'orders');
+  await press(page, 'Open the catalogue');
+  await see(page, 'Argan Oil');
+  await checkAccessibility(page);
 });
 
 test('an accept whose reply is lost shows as accepted, and the slip opens', async () => {

@@ -7,7 +7,7 @@ const OFFERS = { collection: '/offers' };
 export const useOffers = filters => useList('/offers', filters);
 
 /** `{ all, lowStock, inactive, repriced, canTurnBackOn }` */
-export const useOfferCounts = () => useRecord('/offers/counts');
+export const useOfferCounts = options => useRecord('/offers/counts', {}, options);
 
 export const useOffer = id => useRecord(`/offers/${id}`);
 

@@ -4,7 +4,7 @@ export default {
   search: 'Search by number or name',
   show: 'Orders to show',
   choose: 'Choose an order',
-  browse: 'Browse products',
+  noOffers: 'Salons can order once you offer products.',
   tabs: {
     new: 'New',
     accepted: 'Accepted',
@@ -49,7 +49,6 @@ export default {
     'The rest of this order is not saved on your device. It loads once you are online.',
   note: 'Delivery note',
   slip: 'Packing slip',
-  inStock: '{{stock}} in stock',
   onlyInStock: 'Only {{stock}} in stock',
   noStock: 'Out of stock',
   updateStock: 'Update stock',
@@ -75,8 +74,7 @@ export default {
   party: { salon: 'Deliver to', wholesaler: 'Supplied by' },
   call: { salon: 'Call the salon', wholesaler: 'Call the wholesaler' },
   cannotCall: 'This device cannot make calls. Dial the number shown.',
-  away: '{{km}} km away',
-  taxId: 'Tax ID {{taxId}}',
+  taxId: 'GSTIN {{taxId}}',
   timeline: 'Timeline',
   past: { edited: 'Edited' },
   ahead: {

@@ -79,7 +79,6 @@ export default {
       inactive: 'No offer is inactive',
       repriced: 'No MRP changes to check',
     },
-    inStock: '{{stock}} in stock',
     minimum: 'Minimum {{minQty}}',
     low: 'Low stock',
     soldOut: 'Sold out',

@@ -25,20 +25,20 @@ function EditRequestDialog({ order, send, ...dialog }) {
       onSubmit={reason => send('request-edit', { reason, lines })}
     >
       {[...short, ...order.lines.filter(line => !isShort(line))].map(line => (
-        <Row key={line.offerId}>
-          <Stack gap="none" grow>
-            <Text variant="strong">{line.name}</Text>
-            <Text variant="caption" tone={isShort(line) ? 'rose' : undefined}>
-              {[line.unit, t('orders.orderedAndStock', line)].filter(Boolean).join(' · ')}
+        <Stack key={line.offerId} gap="xs">
+          <Text variant="strong">{[line.name, line.unit].filter(Boolean).join(', ')}</Text>
+          <Row>
+            <Text variant="caption" tone={isShort(line) ? 'rose' : undefined} grow>
+              {t('orders.orderedAndStock', line)}
             </Text>
-          </Stack>
-          <Stepper
-            name={line.name}
-            value={qtyOf(line)}
-            max={line.qty}
-            onChange={qty => setChosen({ ...chosen, [line.offerId]: qty })}
-          />
-        </Row>
+            <Stepper
+              name={line.name}
+              value={qtyOf(line)}
+              max={line.qty}
+              onChange={qty => setChosen({ ...chosen, [line.offerId]: qty })}
+            />
+          </Row>
+        </Stack>
       ))}
     </ReasonDialog>
   );

@@ -1,15 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
 import { lineTotalPaise, MAX_LINE_QTY } from '#domain/orders.js';
-import { useShelf } from '../../api/shopping';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
 import { Row, Stack } from '../../components/Layout';
-import { ListControls, PagedList } from '../../components/PagedList';
 import { ProductSummary } from '../../components/Product';
-import { SearchBox } from '../../components/SearchBox';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 
@@ -37,7 +30,7 @@ export function EditableLine({ line, onChange }) {
   };
   return (
     <Stack gap="sm">
-      <ProductSummary product={line} />
+      <ProductSummary product={line} lines={0} />
       <Row wrap between>
         <Stack gap="none">
           {qty > 0 && <Text variant="heading">{formatRupees(lineTotalPaise(line))}</Text>}
@@ -53,38 +46,5 @@ export function EditableLine({ line, onChange }) {
         </Text>
       ))}
     </Stack>
-  );
-}
-
-function ShelfRow({ item, draft }) {
-  return (
-    <Card>
-      <EditableLine line={draft.lineFor(item)} onChange={draft.setQty} />
-    </Card>
-  );
-}
-
-export function AddProductsDialog({ order, draft, onClose }) {
-  const { t } = useTranslation();
-  const [q, setQ] = useState('');
-  const shelf = useShelf(order.wholesalerId, { q });
-  return (
-    <Dialog
-      list
-      title={t('orders.edit.add')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
-    >
-      <ListControls>
-        <SearchBox label={t('orders.edit.search')} onSearch={setQ} />
-      </ListControls>
-      <PagedList
-        query={shelf}
-        row={ShelfRow}
-        rowProps={{ draft }}
-        filtered={Boolean(q)}
-        empty={{ title: t('orders.edit.emptyShelf') }}
-      />
-    </Dialog>
   );
 }

@@ -22,20 +22,20 @@ export function OrderHeading({ order, lines }) {
   ].filter(Boolean);
   return (
     <>
-      <Row top>
-        <Stack gap="none" grow>
+      <Stack gap="none">
+        <Row top between wrap={!lines}>
           <Text variant="heading" lines={lines}>
             {role === 'salon' ? order.wholesalerName : order.salonName}
           </Text>
-          {role === 'admin' && (
-            <Text lines={lines}>{t('orders.from', { name: order.wholesalerName })}</Text>
-          )}
-          <Text variant="caption">
-            {order.number} · {t('orders.placedAgo', { ago: formatAgo(order.createdAt) })}
-          </Text>
-        </Stack>
-        <StatusPill status={order.status} />
-      </Row>
+          <StatusPill status={order.status} />
+        </Row>
+        {role === 'admin' && (
+          <Text lines={lines}>{t('orders.from', { name: order.wholesalerName })}</Text>
+        )}
+        <Text variant="caption">
+          {order.number} · {t('orders.placedAgo', { ago: formatAgo(order.createdAt) })}
+        </Text>
+      </Stack>
       {flags.length > 0 && (
         <Row wrap gap="xs">
           {flags.map(([tone, flag]) => (

@@ -85,6 +85,7 @@ export function OrderDetail({ id }) {
       }
     >
       {isWhole && <StaleNotice query={query} />}
+      {order?.lines ? <OrderNotices order={order} role={role} /> : null}
       {order ? (
         <Section>
           <OrderHeading order={order} />
@@ -93,10 +94,7 @@ export function OrderDetail({ id }) {
         </Section>
       ) : null}
       {order?.lines ? (
-        <>
-          <OrderNotices order={order} role={role} />
-          <WholeOrder order={order} role={role} />
-        </>
+        <WholeOrder order={order} role={role} />
       ) : order && !isOnline ? (
         <Notice icon="wifi-off" text={t('orders.linesNotSaved')} />
       ) : (

@@ -22,6 +22,8 @@ const LOOKS = {
   deliver: 'primary',
   receive: 'primary',
 };
+// An order that is short of stock cannot be accepted, so the way forward is an edit.
+const LOOKS_WHEN_SHORT = { ...LOOKS, 'request-edit': 'primary', accept: 'secondary' };
 const LONGEST_REFUSAL = 120;
 
 /** With nothing else for a salon to do, Reorder is the main action. */
@@ -55,6 +57,7 @@ export function OrderFooter({ order, role, actions }) {
   const { write, ask, tap, asking } = actions;
   const allowed = orderActionsFor(order, role);
   const suggestion = allowed.includes('edit') && order.lines && suggestedLines(order);
+  const looks = order.lines?.some(isShort) && !order.editRequest ? LOOKS_WHEN_SHORT : LOOKS;
   const isSending = action => write.isPending && write.variables.action === action;
 
   function start(action) {
@@ -74,7 +77,7 @@ export function OrderFooter({ order, role, actions }) {
             <Button
               key={action}
               grow
-              look={LOOKS[action]}
+              look={looks[action]}
               label={t(`orders.actions.${action}.label`)}
               disabled={!isOnline || !order.lines || (write.isPending && !isSending(action))}
               busy={action === 'accept' && isSending(action)}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '#domain/money.js';
+import { formatCount, formatRupees } from '#domain/money.js';
 import { lineTotalPaise } from '#domain/orders.js';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
@@ -36,7 +36,7 @@ function LineStock({ line }) {
   if (!isShort(line)) {
     return (
       <Text variant="label" tone="green">
-        {t('orders.inStock', line)}
+        {t('shop.inStock', { stock: formatCount(line.stock) })}
       </Text>
     );
   }

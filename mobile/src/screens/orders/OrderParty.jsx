@@ -7,6 +7,7 @@ import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
 import { openUrl } from '../../device/page';
+import { formatPhone } from '../../i18n/phone';
 
 const isLocated = party => typeof party.lat === 'number';
 
@@ -16,11 +17,11 @@ export function OrderParty({ order, side }) {
   const { name, contactName, phone, address, pincode, taxId } = order[side];
   const { salon, wholesaler } = order;
   const distance = [salon, wholesaler].every(isLocated) && (
-    <Pill label={t('orders.away', { km: shownDistanceKm(salon, wholesaler) })} />
+    <Pill label={t('shop.away', { km: shownDistanceKm(salon, wholesaler) })} />
   );
   const call = () => openUrl(`tel:${phone}`).catch(() => toast.error(t('orders.cannotCall')));
   const details = [
-    [contactName, phone].filter(Boolean).join(' · '),
+    [contactName, formatPhone(phone)].filter(Boolean).join(' · '),
     [address, pincode].filter(Boolean).join(', '),
   ];
 

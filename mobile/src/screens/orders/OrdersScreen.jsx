@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_TAB_COUNT, OPEN_ORDER_STATUSES, ORDER_TABS } from '#domain/orders.js';
+import { useOfferCounts } from '../../api/offers';
 import { useOrderCounts, useOrderRole, useOrders, useSaveOpenOrders } from '../../api/orders';
 import { ChipChoice, ChipRow } from '../../components/Chips';
 import { ListBesideDetail } from '../../components/ListBesideDetail';
@@ -9,7 +10,8 @@ import { ListControls, PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { useIsWide } from '../../hooks/useIsWide';
-import { goToTab } from '../../navigation/goToTab';
+import { browseAction } from '../salon/browseAction';
+import { catalogueAction } from '../wholesaler/catalogueAction';
 import { OrderCard } from './OrderCard';
 import { OrderDetail } from './OrderDetailScreen';
 
@@ -29,6 +31,19 @@ const TABS_OF_ROLE = {
 };
 
 const shownCount = count => (count >= MAX_TAB_COUNT ? `${MAX_TAB_COUNT - 1}+` : count);
+
+function useEmptyState(tab, isEmpty) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const role = useOrderRole();
+  const offers = useOfferCounts({ enabled: role === 'wholesaler' && isEmpty }).data;
+  const state = { icon: 'clipboard-text-outline', title: t(`orders.empty.${tab}`) };
+  if (offers?.all === 0) {
+    return { ...state, text: t('orders.noOffers'), action: catalogueAction(t, navigation) };
+  }
+  const action = role === 'salon' && browseAction(t, navigation);
+  return { ...state, text: t(`orders.emptyHint.${role}`), action };
+}
 
 function OrderRow({ item, openId, open }) {
   return <OrderCard item={item} chosen={item.id === openId} onPress={() => open(item.id)} />;
@@ -59,15 +74,7 @@ function OrderList({ openId, open }) {
     label: t(`orders.tabs.${value}`),
     count: shownCount(counts?.[value]),
   }));
-  const empty = {
-    icon: 'clipboard-text-outline',
-    title: t(`orders.empty.${tab}`),
-    text: t(`orders.emptyHint.${role}`),
-    action: role === 'salon' && {
-      label: t('orders.browse'),
-      onPress: () => goToTab(navigation, 'Browse'),
-    },
-  };
+  const empty = useEmptyState(tab, orders.isSuccess && orders.items.length === 0);
 
   return (
     <Screen list title={t('tabs.Orders')}>

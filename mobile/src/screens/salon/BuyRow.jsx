@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasRoomFor, qtyIn, withOffer } from '#domain/carts.js';
+import { formatCount } from '#domain/money.js';
 import { MAX_ORDER_LINES } from '#domain/orders.js';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Layout';
@@ -24,7 +25,7 @@ export function OfferTerms({ offer }) {
           </Text>
         )}
         {offer.stock > 0 && (
-          <Text variant="caption">{t('shop.inStock', { stock: offer.stock })}</Text>
+          <Text variant="caption">{t('shop.inStock', { stock: formatCount(offer.stock) })}</Text>
         )}
         {offer.minQty > 1 && (
           <Text variant="label">{t('shop.minimum', { minQty: offer.minQty })}</Text>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { availableLines, canPlace, faultOf, isUnconfirmed } from '#domain/carts.js';
 import { orderTotals } from '#domain/orders.js';
 import { Button } from '../../components/Button';
+import { Stack } from '../../components/Layout';
 import { Notice, WriteError } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { TotalBar } from './CartBar';
@@ -16,12 +17,14 @@ export function CartFooter({ cart, placing, onPlace }) {
     <>
       <CartChanges cart={cart} />
       {faulty && (
-        <Text variant="label" tone="rose" lines={3}>
-          {t('shop.cart.fix', {
-            name: faulty.name,
-            fault: t(`shop.line.${faultOf(faulty)}`, { minQty: faulty.minQty }),
-          })}
-        </Text>
+        <Stack gap="none">
+          <Text variant="caption" lines={1}>
+            {faulty.name}
+          </Text>
+          <Text variant="label" tone="rose">
+            {t(`shop.line.${faultOf(faulty)}`, { minQty: faulty.minQty })}
+          </Text>
+        </Stack>
       )}
       {isReady && <WriteError write={placing} onRetry={onPlace} />}
       {isUnconfirmed(cart) && !placing.isPending && !(isReady && placing.error) && (

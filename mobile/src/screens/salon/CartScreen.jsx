@@ -18,7 +18,7 @@ import { toast } from '../../components/Toasts';
 import { changeCart, useCart } from '../../storage/carts';
 import { CartFooter } from './CartFooter';
 import { CartLine } from './CartLine';
-import { browseAction } from './CartsScreen';
+import { browseAction } from './browseAction';
 
 function Amount({ label, paise, ...look }) {
   return (

@@ -10,15 +10,10 @@ import { ProductPicture } from '../../components/Product';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { goToTab } from '../../navigation/goToTab';
 import { useCarts } from '../../storage/carts';
+import { browseAction } from './browseAction';
 
 const PICTURES = 3;
-
-export const browseAction = (t, navigation) => ({
-  label: t('shop.browseProducts'),
-  onPress: () => goToTab(navigation, 'Browse'),
-});
 
 function CartStatus({ cart }) {
   const { t } = useTranslation();
@@ -33,7 +28,7 @@ function CartCard({ cart, onPress }) {
   const { totalPaise, mrpTotalPaise } = orderTotals(availableLines(cart));
   return (
     <Card onPress={onPress}>
-      <Row top between>
+      <Row wrap between>
         <Text variant="heading">{cart.wholesalerName}</Text>
         <CartStatus cart={cart} />
       </Row>

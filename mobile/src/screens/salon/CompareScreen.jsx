@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { availableLines, isUnconfirmed, moveLines } from '#domain/carts.js';
 import { formatRupees } from '#domain/money.js';
 import { orderTotals } from '#domain/orders.js';
@@ -76,8 +77,8 @@ function QuoteRow({ item, cart, onMove }) {
   const action = t(hasAll ? 'shop.compare.move' : 'shop.compare.moveSome', { count });
   return (
     <Card>
-      <Row top between>
-        <Stack gap="none" grow>
+      <Row wrap top between>
+        <Stack gap="none" style={styles.fitted}>
           <Text variant="strong">{item.name}</Text>
           <Text variant="caption">{t('shop.away', { km: item.distanceKm })}</Text>
         </Stack>
@@ -91,8 +92,8 @@ function QuoteRow({ item, cart, onMove }) {
       </Row>
       <Differences key={item.id} differences={differencesOf(t, item, cart)} />
       <Hairline />
-      <Row between>
-        <Stack gap="none" grow>
+      <Row wrap between>
+        <Stack gap="none" style={styles.fitted}>
           <Text variant="heading">{formatRupees(item.totalPaise)}</Text>
           <Saving quote={item} />
         </Stack>
@@ -111,16 +112,18 @@ function PresentCart({ cart }) {
   const { t } = useTranslation();
   return (
     <Card chosen>
-      <Row between>
-        <Stack gap="none" grow>
-          <Text variant="label" tone="accent">
-            {t('shop.compare.now')}
-          </Text>
-          <Text variant="strong">{cart.wholesalerName}</Text>
+      <Stack gap="none">
+        <Text variant="label" tone="accent">
+          {t('shop.compare.now')}
+        </Text>
+        <Text variant="strong">{cart.wholesalerName}</Text>
+        <Row wrap between>
           <Text variant="caption">{t('shop.products', { count: cart.lines.length })}</Text>
-        </Stack>
-        <Text variant="section">{formatRupees(orderTotals(availableLines(cart)).totalPaise)}</Text>
-      </Row>
+          <Text variant="section">
+            {formatRupees(orderTotals(availableLines(cart)).totalPaise)}
+          </Text>
+        </Row>
+      </Stack>
     </Card>
   );
 }
@@ -173,3 +176,5 @@ export function CompareScreen({ route, navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fitted: { flexShrink: 1 } });

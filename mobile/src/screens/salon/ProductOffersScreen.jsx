@@ -48,7 +48,7 @@ function ProductHead({ product }) {
   return (
     <>
       <Section>
-        <Gallery images={product.images} brandName={product.brandName} />
+        {product.images.length > 0 && <Gallery images={product.images} />}
         <Stack gap="none">
           <Text variant="label" tone="accent">
             {product.brandName}

@@ -42,7 +42,7 @@ function Shelf({ id, navigation }) {
   return (
     <Screen
       list
-      title={wholesaler?.name ?? t('shop.shelf.title')}
+      title={wholesaler?.name ?? cart.wholesalerName ?? t('shop.shelf.title')}
       subtitle={wholesaler && t('shop.away', { km: wholesaler.distanceKm })}
       footer={cart.lines.length > 0 ? <CartBar carts={[cart]} /> : null}
     >

@@ -17,7 +17,7 @@ import { goToTab } from '../../navigation/goToTab';
 import { useCarts } from '../../storage/carts';
 import { BuyRow } from './BuyRow';
 import { CartBar } from './CartBar';
-import { browseAction } from './CartsScreen';
+import { browseAction } from './browseAction';
 
 function Heading({ children }) {
   return (

@@ -7,15 +7,14 @@ import { wholeNumber } from '#domain/schemas/fields.js';
 import { useAdjustStock, useUnansweredAdjustment } from '../../api/offers';
 import { Button } from '../../components/Button';
 import { ChipChoice } from '../../components/Chips';
-import { ConfirmDialog, Dialog } from '../../components/Dialog';
+import { Dialog } from '../../components/Dialog';
 import { NumberField } from '../../components/Fields';
 import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { Notice, WriteError } from '../../components/Notice';
 import { ProductSummary } from '../../components/Product';
-import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { signed } from './OfferNotices';
+import { InStock, signed } from './Stock';
 
 // The size of the change. Its sign is chosen apart, since a phone's number pad may have no minus.
 const amount = z.object({ delta: wholeNumber(1, MAX_STOCK) });
@@ -43,10 +42,11 @@ export function AdjustStockDialog({ offer, onClose }) {
     onClose();
   }
 
+  // Both states are one Dialog, since iOS cannot present a modal while it dismisses another.
   const frame = { title: t('stock.adjust.title'), holdsInput: true, onClose };
   const summary = (
     <ProductSummary product={offer}>
-      <Text variant="heading">{t('stock.inventory.inStock', { stock: offer.stock })}</Text>
+      <InStock offer={offer} />
     </ProductSummary>
   );
   // A new amount would go under a new key, so the open one is settled first.
@@ -69,13 +69,15 @@ export function AdjustStockDialog({ offer, onClose }) {
     );
   }
   const after = amount.safeParse(typed).success ? offer.stock + sign * typed.delta : -1;
+  const label = t(sign > 0 ? 'stock.adjust.confirmAdd' : 'stock.adjust.confirmRemove');
+  const footer = (
+    <>
+      <WriteError write={adjust} />
+      <Button writes label={label} busy={adjust.isPending} onPress={submit} />
+    </>
+  );
   return (
-    <ConfirmDialog
-      {...frame}
-      confirmLabel={t(sign > 0 ? 'stock.adjust.confirmAdd' : 'stock.adjust.confirmRemove')}
-      write={adjust}
-      onConfirm={submit}
-    >
+    <Dialog {...frame} footer={footer}>
       {summary}
       <ChipChoice
         label={t('stock.adjust.direction')}
@@ -95,6 +97,6 @@ export function AdjustStockDialog({ offer, onClose }) {
         hint={after >= 0 ? t('stock.adjust.after', { stock: after }) : ' '}
         onSubmitEditing={() => adjust.isPending || submit()}
       />
-    </ConfirmDialog>
+    </Dialog>
   );
 }

@@ -11,6 +11,7 @@ import { Price, ProductSummary } from '../../components/Product';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../theme';
 import { mrpChangeOf, offReasonOf } from './OfferNotices';
+import { InStock } from './Stock';
 
 function StockFlag({ offer }) {
   const { t } = useTranslation();
@@ -58,7 +59,7 @@ export function InventoryRow({ item: offer, onAdjust }) {
       <Row gap="xs">
         <Stack gap="none" grow>
           <Row wrap style={styles.close}>
-            <Text variant="strong">{t('stock.inventory.inStock', { stock: offer.stock })}</Text>
+            <InStock offer={offer} variant="strong" />
             <StockFlag offer={offer} />
             {unanswered && <Pill tone="rose" label={t('stock.adjust.unanswered')} />}
           </Row>

@@ -15,8 +15,8 @@ import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { toast } from '../../components/Toasts';
 import { useIsWide } from '../../hooks/useIsWide';
-import { goToTab } from '../../navigation/goToTab';
 import { AdjustStockDialog } from './AdjustStockDialog';
+import { catalogueAction } from './catalogueAction';
 import { InventoryRow } from './InventoryRow';
 
 const VIEWS = {
@@ -65,10 +65,7 @@ export function InventoryScreen({ navigation }) {
     icon: 'package-variant-closed',
     title: t('stock.inventory.empty'),
     text: t('stock.inventory.emptyText'),
-    action: {
-      label: t('stock.inventory.openCatalogue'),
-      onPress: () => goToTab(navigation, 'Catalogue'),
-    },
+    action: catalogueAction(t, navigation),
   };
 
   return (

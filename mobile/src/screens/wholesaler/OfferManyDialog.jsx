@@ -3,8 +3,9 @@ import { offerFields } from '#domain/schemas/offer.js';
 import { useOfferMany } from '../../api/offers';
 import { Button } from '../../components/Button';
 import { Fact } from '../../components/Card';
-import { ConfirmDialog, Dialog } from '../../components/Dialog';
-import { Notice } from '../../components/Notice';
+import { Dialog } from '../../components/Dialog';
+import { Notice, WriteError } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { translateSentence } from '../../i18n';
@@ -43,21 +44,30 @@ export function OfferManyDialog({ products, onOffered, onClose }) {
       </Dialog>
     );
   }
+  const footer = (
+    <>
+      <WriteError write={offerMany} onRetry={onConfirm} />
+      <Button
+        writes
+        label={t('stock.many.confirm')}
+        busy={offerMany.isPending}
+        onPress={onConfirm}
+      />
+    </>
+  );
   return (
-    <ConfirmDialog
+    <Dialog
       holdsInput
       title={t('stock.catalogue.offerSelected', { count: products.length })}
-      text={t('stock.many.text')}
-      confirmLabel={t('stock.many.confirm')}
-      write={offerMany}
-      {...{ onConfirm, onClose }}
+      {...{ footer, onClose }}
     >
+      <Text>{t('stock.many.text')}</Text>
       <DiscountField
         form={form}
         mrpPaise={products[0].mrpPaise}
         priceLabel={t('stock.many.example', { name: products[0].name })}
       />
       <QuantityFields form={form} stockLabel={t('stock.many.stock')} />
-    </ConfirmDialog>
+    </Dialog>
   );
 }

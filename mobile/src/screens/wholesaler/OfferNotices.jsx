@@ -12,8 +12,6 @@ export const offReasonOf = ({ inactiveReason, productVisible }) =>
 export const mrpChangeOf = ({ mrpChange, mrpPaise }) =>
   t('stock.mrp.changed', { from: formatRupees(mrpChange.fromPaise), to: formatRupees(mrpPaise) });
 
-export const signed = delta => (delta > 0 ? `+${delta}` : `−${-delta}`);
-
 /** What has happened to the offer's product. */
 export function ProductNotices({ offer }) {
   return (

@@ -15,6 +15,11 @@ import { goToTab } from '../../navigation/goToTab';
 import { colors, corners, space } from '../../theme';
 import { formatDate, SalesChart } from './SalesChart';
 
+const FIGURE_COLUMNS = [
+  ['orderCount', 'unitCount'],
+  ['average', 'salonCount'],
+];
+
 function Totals({ sales: { days, totalPaise, orderCount, unitCount, salonCount } }) {
   const { t } = useTranslation();
   const figures = {
@@ -32,11 +37,15 @@ function Totals({ sales: { days, totalPaise, orderCount, unitCount, salonCount }
       </View>
       <Hairline />
       <Row wrap>
-        {Object.entries(figures).map(([name, value]) => (
-          <View key={name} style={styles.figure}>
-            <Text variant="caption">{t(`stock.sales.${name}`)}</Text>
-            <Text variant="heading">{value}</Text>
-          </View>
+        {FIGURE_COLUMNS.map(names => (
+          <Stack key={names[0]} gap="sm" style={styles.column}>
+            {names.map(name => (
+              <View key={name}>
+                <Text variant="caption">{t(`stock.sales.${name}`)}</Text>
+                <Text variant="heading">{figures[name]}</Text>
+              </View>
+            ))}
+          </Stack>
         ))}
       </Row>
     </Section>
@@ -132,7 +141,7 @@ export function SalesScreen() {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: 110 },
+  column: { flexGrow: 1 },
   ranked: { gap: 2 },
   track: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatCount } from '#domain/money.js';
 import { useOffer, useStockHistory } from '../../api/offers';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
@@ -10,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatMoment } from '../../i18n/dates';
 import { space } from '../../theme';
-import { signed } from './OfferNotices';
+import { InStock, signed } from './Stock';
 
 function Movement({ item: { cause, delta, stock, orderId, orderNumber, at } }) {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ function Movement({ item: { cause, delta, stock, orderId, orderNumber, at } }) {
           <Text variant="heading" tone={delta > 0 ? 'green' : 'rose'}>
             {signed(delta)}
           </Text>
-          <Text variant="caption">{t('stock.history.left', { stock })}</Text>
+          <Text variant="caption">{t('stock.history.left', { stock: formatCount(stock) })}</Text>
         </Stack>
       </Row>
     </Card>
@@ -42,7 +43,7 @@ export function StockHistoryScreen({ route: { params } }) {
   const header = offer && (
     <Stack style={styles.product}>
       <ProductSummary product={offer} lines={3}>
-        <Text variant="heading">{t('stock.inventory.inStock', { stock: offer.stock })}</Text>
+        <InStock offer={offer} />
       </ProductSummary>
     </Stack>
   );
