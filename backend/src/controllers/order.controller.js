@@ -7,21 +7,30 @@ import { placeOrder } from '../services/order-placing.service.js';
 import { actOnOrder, findOrder } from '../services/order.service.js';
 import { present, presentPage } from './present.js';
 
-const SUMMARY = [
-  ...['number', 'salonId', 'wholesalerId', 'lineCount', 'totalPaise', 'mrpTotalPaise', 'status'],
-  ...['editRequest', 'editedAt', 'problemAt', 'version', 'createdAt', 'updatedAt'],
-];
-const WHOLE = [
-  ...SUMMARY,
-  ...['salon', 'wholesaler', 'lines', 'note', 'reason', 'problems', 'history'],
-];
-
-export const presentOrder = (order, fields = WHOLE) => ({
-  ...present(order, fields),
+// Written out, because an object of fixed shape is much quicker to build and to serialise.
+const presentSummary = order => ({
+  id: order._id.toHexString(),
+  number: order.number,
+  salonId: order.salonId.toHexString(),
   salonName: order.salon.name,
+  wholesalerId: order.wholesalerId.toHexString(),
   wholesalerName: order.wholesaler.name,
-  statusAt: order.history.at(-1).at,
+  lineCount: order.lineCount,
+  totalPaise: order.totalPaise,
+  mrpTotalPaise: order.mrpTotalPaise,
+  status: order.status,
+  statusAt: (order.statusAt ?? order.history.at(-1).at).toISOString(),
+  editRequest: order.editRequest ?? null,
+  editedAt: order.editedAt ?? null,
+  problemAt: order.problemAt ?? null,
+  version: order.version,
+  createdAt: order.createdAt.toISOString(),
+  updatedAt: order.updatedAt.toISOString(),
 });
+
+const DETAILS = ['salon', 'wholesaler', 'lines', 'note', 'reason', 'problems', 'history'];
+
+const presentOrder = order => Object.assign(present(order, DETAILS), presentSummary(order));
 
 /** A wholesaler who has yet to decide sees each line's `stock`. */
 async function presentTo(actor, order) {
@@ -34,8 +43,9 @@ async function presentTo(actor, order) {
 }
 
 export const list = async ({ actor, query }) =>
-  presentPage(await orderPage(actor, query), order =>
-    presentOrder(order, query.view === 'summary' ? SUMMARY : WHOLE),
+  presentPage(
+    await orderPage(actor, query),
+    query.view === 'summary' ? presentSummary : presentOrder,
   );
 
 export const counts = ({ actor }) => orderCounts(actor);

@@ -4,7 +4,7 @@ import { listingFilter, searchCandidates } from './listing-search.repository.js'
 import {
   listingAt,
   listingsByName,
-  refreshMarket,
+  catchUpWithMarket,
   slotCount,
   wholesalersReaching,
 } from './market.repository.js';
@@ -42,7 +42,7 @@ function mergePriceLists(priceLists) {
 
 /** What this salon can buy now, from all wholesalers in range or from one. */
 export async function onSaleFor(salon, wholesalerId) {
-  await refreshMarket();
+  await catchUpWithMarket();
   const inRange = wholesalersReaching(salon);
   const wholesalers = wholesalerId ? inRange.filter(({ id }) => id === wholesalerId) : inRange;
   const priceLists = await priceListsOf(wholesalers);

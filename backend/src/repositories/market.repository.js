@@ -10,6 +10,7 @@ import { nextInSequence, readMeta } from '../models/meta.model.js';
 // This process's copy of the listings and wholesalers. They change only by an admin's decision or
 // a setting, so one revision number covers both, and every reader checks it first.
 let loadedRevision = 0;
+let newestSeenRevision = 0;
 const slots = new Map();
 const listings = [];
 const wholesalers = new Map();
@@ -87,6 +88,15 @@ export const refreshMarket = batched(async () => {
   }
   loadedRevision = revision;
 });
+
+export function noteMarketRevision(revision) {
+  newestSeenRevision = Math.max(newestSeenRevision, revision);
+}
+
+/** Brings it up to date with every commit made before this request's sign-in check. Mostly free. */
+export async function catchUpWithMarket() {
+  if (loadedRevision < newestSeenRevision) await refreshMarket();
+}
 
 /** Every listing, hidden ones too, in name order. It is a new array whenever one has changed. */
 export const listingsByName = () => byName;

@@ -3,9 +3,17 @@ import { IS_DATE } from '../models/define.js';
 import { Order } from '../models/order.model.js';
 import { findPage, searchFilter } from './paging.js';
 
-const SUMMARY =
-  'number salonId wholesalerId salon.name wholesaler.name lineCount totalPaise mrpTotalPaise ' +
-  'status editRequest.at editedAt problemAt history.at attentionAt version createdAt updatedAt';
+const SUMMARY = {
+  ...Object.fromEntries(
+    (
+      'number salonId wholesalerId salon.name wholesaler.name lineCount totalPaise mrpTotalPaise ' +
+      'status editRequest.at editedAt problemAt attentionAt version createdAt updatedAt'
+    )
+      .split(' ')
+      .map(field => [field, 1]),
+  ),
+  statusAt: { $last: '$history.at' },
+};
 
 /** The filter for the orders that this actor may see. */
 export const ordersOf = ({ role, business }) =>

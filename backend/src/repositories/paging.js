@@ -21,7 +21,7 @@ function cutPage(candidates, limit, positionOf) {
 
 export const mapPage = (page, present) => ({ ...page, items: page.items.map(present) });
 
-const escapePattern = text => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+export const escapePattern = text => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
 /** The filter for records whose `searchWords` match what was typed. */
 export function searchFilter(query) {

@@ -71,7 +71,9 @@ async function freshLists(wholesalers) {
 
 /** The price lists of these wholesalers, with every commit made before this call. */
 export const priceListsOf = batched(async groups => {
-  const fresh = await freshLists([...new Set(groups.flat())]);
+  const wanted = new Set();
+  groups.forEach(wholesalers => wholesalers.forEach(wholesaler => wanted.add(wholesaler)));
+  const fresh = await freshLists([...wanted]);
   return groups.map(wholesalers => wholesalers.map(({ id }) => fresh.get(id)));
 });
 

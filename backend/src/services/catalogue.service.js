@@ -13,7 +13,7 @@ import {
   searchableBrand,
   searchCandidates,
 } from '../repositories/listing-search.repository.js';
-import { listingsByName, refreshMarket } from '../repositories/market.repository.js';
+import { listingsByName, catchUpWithMarket } from '../repositories/market.repository.js';
 import { mapPage, pageInMemory, pageInOrder } from '../repositories/paging.js';
 import { statusFilter } from '../repositories/product.repository.js';
 
@@ -39,7 +39,7 @@ export async function withOwnOffers(wholesalerId, listings) {
 
 export async function cataloguePage(wholesalerId, query) {
   const isWanted = await listingFilter(query);
-  await refreshMarket();
+  await catchUpWithMarket();
   const page = pageInOrder(
     !query.status || query.status === 'approved' ? searchCandidates(query.q) : [],
     listing => listing.visible && isWanted(listing),
@@ -63,7 +63,7 @@ export async function productCounts(brandId) {
 async function brandsSeenBy(actor, status) {
   if (actor.role === 'salon') return brandsAmong((await onSaleFor(actor.business)).listings);
   if (actor.role !== 'admin' || status !== 'pending') {
-    await refreshMarket();
+    await catchUpWithMarket();
     return brandsAmong(listingsByName());
   }
   const waiting = await Product.aggregate([

@@ -6,7 +6,8 @@ import { keepsSnapshot, lowestEditQty } from '#domain/order-edits.js';
 import { byId } from '../lib/database.js';
 import { Refusal } from '../lib/errors.js';
 import { Offer } from '../models/offer.model.js';
-import { saveOffers, withListings } from './offer.service.js';
+import { offersWithListings } from '../repositories/offer.repository.js';
+import { saveOffers } from './offer.service.js';
 
 // Every function here runs inside its caller's transaction.
 
@@ -47,8 +48,7 @@ const snapshot = ({ listing, ...offer }, qty) => ({
 /** Order lines at today's prices, refused unless those are the prices that the salon saw. */
 export async function priceLines(wanted, salon, wholesaler) {
   if (!deliversTo(wholesaler, salon)) refuseUnavailable(wanted);
-  const filter = { _id: { $in: wanted.map(line => line.offerId) } };
-  const stored = await withListings(await Offer.find(filter).lean());
+  const stored = await offersWithListings(wanted.map(line => line.offerId));
   const offers = byId(
     stored.filter(
       offer => offer.wholesalerId.equals(wholesaler._id) && isOfferActive(offer, offer.listing),

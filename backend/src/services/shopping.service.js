@@ -3,17 +3,15 @@ import { unitPricePaise } from '#domain/money.js';
 import { isOfferActive } from '#domain/offers.js';
 import { byId } from '../lib/database.js';
 import { derivedFrom } from '../lib/derived.js';
-import { Offer } from '../models/offer.model.js';
 import { browsePage, onSaleFor } from '../repositories/browse.repository.js';
 import {
   listingOf,
-  refreshMarket,
+  catchUpWithMarket,
   wholesalersReaching,
 } from '../repositories/market.repository.js';
+import { offersFrom, offersOfProduct } from '../repositories/offer.repository.js';
 import { mapPage, pageInMemory } from '../repositories/paging.js';
 import { findVisibleListing } from './catalogue.service.js';
-
-const TERMS = 'wholesalerId productId discountPct stock minQty active run';
 
 const wholesalersById = derivedFrom(wholesalers => byId(wholesalers, 'id'));
 
@@ -21,32 +19,41 @@ const categoryIdsOf = derivedFrom(listings => [
   ...new Set(listings.map(({ categoryId }) => categoryId)),
 ]);
 
-/** The offers matching `filter` that this salon may see: active, and from a wholesaler in range. */
-export async function offersSeenBy(salon, filter) {
-  await refreshMarket();
+/** Of the offers that `find(wholesalers)` gives, those that are active and in this salon's range. */
+async function keepSeen(salon, find) {
+  await catchUpWithMarket();
   const reaching = wholesalersReaching(salon);
   const inRange = wholesalersById(reaching);
-  const wholesalerId = { $in: reaching.map(({ _id }) => _id) };
-  const offers = await Offer.find({ wholesalerId, active: true, ...filter }, TERMS).lean();
-  return offers.flatMap(offer => {
+  const seen = [];
+  for (const offer of await find(reaching)) {
     const wholesaler = inRange.get(String(offer.wholesalerId));
     const listing = listingOf(offer.productId);
-    if (!wholesaler || !listing || !isOfferActive(offer, listing)) return [];
-    return {
-      ...offer,
-      listing,
+    if (!wholesaler || !listing || !isOfferActive(offer, listing)) continue;
+    seen.push({
+      _id: offer._id,
+      productId: offer.productId,
+      wholesalerId: offer.wholesalerId,
       wholesalerName: wholesaler.name,
       distanceKm: shownDistanceKm(wholesaler, salon),
+      listing,
+      discountPct: offer.discountPct,
       unitPricePaise: unitPricePaise(listing.mrpPaise, offer.discountPct),
-    };
-  });
+      stock: offer.stock,
+      minQty: offer.minQty,
+    });
+  }
+  return seen;
 }
+
+/** The offers matching `filter` that this salon may see. */
+export const offersSeenBy = (salon, filter) =>
+  keepSeen(salon, wholesalers => offersFrom(wholesalers, filter));
 
 /** The `product`, and its offers: cheapest first, with the sold-out ones last. */
 export async function productOffersPage(salon, productId, paging) {
   const [product, offers] = await Promise.all([
     findVisibleListing(productId),
-    offersSeenBy(salon, { productId }),
+    keepSeen(salon, wholesalers => offersOfProduct({ productId, wholesalers })),
   ]);
   const inStock = offers.filter(offer => offer.stock > 0);
   const lowest = field => Math.min(...inStock.map(offer => offer[field]));
@@ -76,7 +83,7 @@ export async function shelfPage(salon, query) {
 
 /** Who delivers to this salon, nearest first. */
 export async function wholesalerPage(salon, paging) {
-  await refreshMarket();
+  await catchUpWithMarket();
   const wholesalers = wholesalersReaching(salon).map(wholesaler => ({
     id: wholesaler.id,
     name: wholesaler.name,
