@@ -10,17 +10,17 @@ export function batched(loadAll) {
 
   // Bound here, so that a run never joins the transaction of whoever happened to start it.
   const drain = AsyncResource.bind(async () => {
-    while (waiting.length > 0) {
-      const batch = waiting;
-      waiting = [];
-      try {
-        const results = await loadAll(batch.map(caller => caller.input));
-        batch.forEach((caller, index) => caller.resolve(results?.[index]));
-      } catch (error) {
-        batch.forEach(caller => caller.reject(error));
-      }
+    const batch = waiting;
+    waiting = [];
+    try {
+      const results = await loadAll(batch.map(caller => caller.input));
+      batch.forEach((caller, index) => caller.resolve(results?.[index]));
+    } catch (error) {
+      batch.forEach(caller => caller.reject(error));
     }
-    running = false;
+    running = waiting.length > 0;
+    // After this turn of the event loop, so that every request it has read can join.
+    if (running) setImmediate(drain);
   });
 
   return input =>

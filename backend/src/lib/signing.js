@@ -1,7 +1,14 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 
 let key;
+
+// A token's signature is checked once, and its expiry every time.
+const verified = new LRUCache({
+  max: 20_000,
+  memoMethod: token => jwt.verify(token, key, { algorithms: ['HS256'] }),
+});
 
 export function setSigningKey(hex) {
   key = createSecretKey(Buffer.from(hex, 'hex'));
@@ -16,8 +23,8 @@ export const signToken = (claims, audience, seconds) =>
 
 export function readToken(token, audience) {
   try {
-    const claims = jwt.verify(token, key, { algorithms: ['HS256'] });
-    return claims.aud === audience ? claims : null;
+    const claims = verified.memo(token);
+    return claims.aud === audience && claims.exp * 1000 > Date.now() ? claims : null;
   } catch {
     return null;
   }
