@@ -1,5 +1,5 @@
-/** The stages that put, as `as`, the record whose id is in `localField`. */
+/** Puts, as `as`, the record whose id is in `localField`. $unwind would force a slower engine. */
 export const joinOne = (Model, localField, as) => [
   { $lookup: { from: Model.collection.name, localField, foreignField: '_id', as } },
-  { $unwind: { path: `$${as}`, preserveNullAndEmptyArrays: true } },
+  { $set: { [as]: { $first: `$${as}` } } },
 ];

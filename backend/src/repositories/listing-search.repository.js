@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { queryWords, searchMatcher, searchText, sortName } from '#domain/search.js';
 import { derivedFrom } from '../lib/derived.js';
 import { Category } from '../models/category.model.js';
@@ -19,31 +20,35 @@ export async function listingFilter({ q, brandId, categoryId }) {
     (!q || matchesSearch(listing.searchText));
 }
 
-// One long string is searched many times faster than 20,000 short ones.
-const joinedSearchText = derivedFrom(listings => {
+/** Finds listings by the start of a word. One long string is scanned far faster than many short ones. */
+const wordFinderFor = derivedFrom(listings => {
+  const text = listings.map(listing => listing.searchText).join('');
   let length = 0;
-  return {
-    text: listings.map(listing => listing.searchText).join(''),
-    ends: Uint32Array.from(listings, listing => (length += listing.searchText.length)),
-  };
+  const ends = Uint32Array.from(listings, listing => (length += listing.searchText.length));
+
+  function scanFor(word) {
+    const pattern = new RegExp(` ${escapePattern(word)}`, 'g');
+    const found = [];
+    for (let index = 0; pattern.test(text); pattern.lastIndex = ends[index]) {
+      while (ends[index] < pattern.lastIndex) index++;
+      found.push(listings[index]);
+    }
+    return found;
+  }
+  // Searching as you type asks for the same words again with every letter.
+  return new LRUCache({
+    maxSize: 500_000,
+    sizeCalculation: found => found.length + 100,
+    memoMethod: scanFor,
+  });
 });
 
-/** In name order, the listings worth testing against this search: those with its longest word. */
+/** In name order, the listings worth testing against this search: those with its rarest word. */
 export function searchCandidates(q) {
   const listings = listingsByName();
-  const [longest] = queryWords(q).sort((a, b) => b.length - a.length);
-  if (!longest) return listings;
-  const { text, ends } = joinedSearchText(listings);
-  const candidates = [];
-  let index = 0;
-  // A pattern scans long text several times faster than indexOf.
-  const pattern = new RegExp(` ${escapePattern(longest)}`, 'g');
-  while (pattern.test(text)) {
-    while (ends[index] < pattern.lastIndex) index++;
-    candidates.push(listings[index]);
-    pattern.lastIndex = ends[index];
-  }
-  return candidates;
+  return queryWords(q)
+    .map(word => wordFinderFor(listings).memo(word))
+    .reduce((fewest, found) => (found.length < fewest.length ? found : fewest), listings);
 }
 
 export const searchableBrand = brand => ({
