@@ -31,10 +31,25 @@ const finishBuild = () => ({
   },
 });
 
+/**
+ * Chrome compiles a classic script in full when the service worker saves it, and keeps the result.
+ * A module would be compiled again, function by function, at every start.
+ */
+const classicScript = () => ({
+  name: 'classic-script',
+  config: () => ({
+    build: { cssCodeSplit: false, rolldownOptions: { output: { format: 'iife', strict: true } } },
+  }),
+  transformIndexHtml: {
+    order: 'post',
+    handler: html => html.replace('type="module" crossorigin', 'defer'),
+  },
+});
+
 export default defineConfig({
   root: here(),
   base: '/app/',
-  plugins: [react(), subsetFonts(here('../src')), finishBuild()],
+  plugins: [react(), subsetFonts(here('../src')), classicScript(), finishBuild()],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     alias: [

@@ -9,7 +9,7 @@ import { keyOf } from './hooks';
 
 const KEPT_MS = 21 * 24 * 60 * 60 * 1000;
 const SAVED_QUERIES = 120;
-const SAVED_PAGES = 3;
+const SAVED_PAGES = 2;
 // Raise it when an answer changes shape, so that copies saved by an older app are dropped.
 const CACHE_FORMAT = '1';
 

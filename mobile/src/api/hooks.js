@@ -1,4 +1,5 @@
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
@@ -12,6 +13,8 @@ import { isOnline, useIsOnline } from './connection';
 import { deviceError } from './errors';
 
 const FLEETING = { gcTime: 60_000, meta: { persist: false } };
+// A list is refreshed page by page, so a long one should have few pages. This is the API's most.
+const LATER_PAGE_SIZE = 100;
 
 /** A query's key is its path, then its parameters, so `keyOf('/orders')` covers all of orders. */
 export const keyOf = path => path.split('/').slice(1);
@@ -32,11 +35,13 @@ export function useRecord(path, query = {}, options = {}) {
   });
 }
 
-/** A paged list, with all that has loaded in `items`. */
+/** A paged list, with all that has loaded in `items`, and an `id` that changes with its filters. */
 export function useList(path, query = {}, options = {}) {
+  const common = useCommonOptions(path, query);
   const list = useInfiniteQuery({
-    ...useCommonOptions(path, query),
-    queryFn: ({ pageParam }) => api.get(path, { ...query, cursor: pageParam }),
+    ...common,
+    queryFn: ({ pageParam: cursor }) =>
+      api.get(path, { ...(cursor && { limit: LATER_PAGE_SIZE }), ...query, cursor }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     // Typing in a search keeps the old rows until the new ones come, which offline they never would.
@@ -44,7 +49,7 @@ export function useList(path, query = {}, options = {}) {
     ...options,
   });
   const items = useMemo(() => list.data?.pages.flatMap(page => page.items) ?? [], [list.data]);
-  return { ...list, items };
+  return { ...list, items, id: hashKey(common.queryKey) };
 }
 
 /** Gives `refresh(...paths)`, which with no paths refreshes everything. */

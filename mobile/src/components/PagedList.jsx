@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createElement, useCallback } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -13,6 +13,18 @@ const keyOf = item => item.id;
 // Rows that arrive at the top, such as a new order, should push into view.
 const NOT_ANCHORED = { disabled: true };
 const NO_ITEMS = [];
+const JOINING_ANY_FETCH = { cancelRefetch: false };
+// FlashList's own figure for phones. In a browser it would draw twice as far past the screen.
+const DRAW_DISTANCE = 250;
+
+// The list draws a cell again whenever it has measured or moved it, which a row need not follow.
+const Cell = memo(function Cell({ row: ListRow, item, rowProps, inGrid }) {
+  return (
+    <View style={[styles.cell, inGrid && styles.gridCell]}>
+      <ListRow item={item} {...rowProps} />
+    </View>
+  );
+});
 
 /** Holds a list's search box and filters above it, so that they stay while it scrolls. */
 export function ListControls({ children }) {
@@ -32,24 +44,31 @@ export function PagedList({ query, row, rowProps, empty, filtered, header, colum
   const { t } = useTranslation();
   const pull = usePullToRefresh();
   const renderItem = useCallback(
-    ({ item }) => (
-      <View style={[styles.cell, columns > 1 && styles.gridCell]}>
-        {createElement(row, { item, ...rowProps })}
-      </View>
-    ),
+    ({ item }) => <Cell {...{ row, item, rowProps }} inGrid={columns > 1} />,
     [row, rowProps, columns],
   );
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query.id]);
   const noMatches = {
     icon: 'magnify',
     title: t('states.noMatches'),
     text: t('states.noMatchesText'),
   };
   const isLoaded = hasData(query) && !(query.isPlaceholderData && query.items.length === 0);
-  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+  async function loadMore() {
+    if (!query.hasNextPage) return;
+    // The end is reported once, and a page that is asked for during a refresh is never fetched.
+    if (query.isRefetching) await query.refetch(JOINING_ANY_FETCH);
+    await query.fetchNextPage(JOINING_ANY_FETCH);
+  }
 
   return (
     <FlashList
       key={columns}
+      ref={list}
+      drawDistance={DRAW_DISTANCE}
       data={isLoaded ? query.items : NO_ITEMS}
       keyExtractor={keyOf}
       renderItem={renderItem}
@@ -90,7 +109,7 @@ export function PagedList({ query, row, rowProps, empty, filtered, header, colum
 const HALF_GAP = 5;
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.lg, paddingTop: space.md },
+  controls: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   content: { paddingHorizontal: space.lg - HALF_GAP, paddingTop: HALF_GAP },
   cell: { padding: HALF_GAP },
   gridCell: { flex: 1 },

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useBrowse, useBrowseSummary } from '../../api/shopping';
@@ -22,7 +23,35 @@ function useColumns() {
   return Math.max(2, Math.floor(room / CARD_WIDTH));
 }
 
-export function BrowseScreen({ navigation }) {
+// Memoised, so that a search redraws only the products.
+const Filters = memo(function Filters({
+  stockedIds,
+  categoryId,
+  setCategoryId,
+  sort,
+  setSort,
+  brand,
+  setBrand,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Stack gap="none">
+      <CategoryRail stockedIds={stockedIds} value={categoryId} onChange={setCategoryId} />
+      <ChipRow>
+        <SortChip value={sort} onChange={setSort} />
+        <BrandFilter value={brand} onChange={setBrand} />
+        <Chip
+          icon="truck-outline"
+          label={t('shop.wholesalers.title')}
+          onPress={() => navigation.navigate('Wholesalers')}
+        />
+      </ChipRow>
+    </Stack>
+  );
+});
+
+export function BrowseScreen() {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const [categoryId, setCategoryId] = useState();
@@ -38,18 +67,10 @@ export function BrowseScreen({ navigation }) {
   };
 
   const filters = (
-    <Stack gap="none">
-      <CategoryRail stockedIds={summary?.categoryIds} value={categoryId} onChange={setCategoryId} />
-      <ChipRow>
-        <SortChip value={sort} onChange={setSort} />
-        <BrandFilter value={brand} onChange={setBrand} />
-        <Chip
-          icon="truck-outline"
-          label={t('shop.wholesalers.title')}
-          onPress={() => navigation.navigate('Wholesalers')}
-        />
-      </ChipRow>
-    </Stack>
+    <Filters
+      stockedIds={summary?.categoryIds}
+      {...{ categoryId, setCategoryId, sort, setSort, brand, setBrand }}
+    />
   );
   return (
     <Screen
