@@ -59,7 +59,7 @@ test('four people go from an empty server to a received order, by the screens al
   await openCard(admin, '^Products');
   await openCard(admin, 'Crème Colour 4.25');
   await press(admin, 'Approve');
-  await see(admin, /approved/);
+  await see(admin, /^Approved: /);
 
   await openTab(wholesaler, 'Catalogue');
   await openCard(wholesaler, 'Add to my offers');

@@ -29,4 +29,5 @@ body,
 
 input[role='searchbox'] {
   outline: none;
+  text-overflow: ellipsis;
 }

@@ -88,7 +88,7 @@ const partyTexts = (title, { name, address, pincode, contactName, phone, taxId }
   [name, { size: 11, bold: true }],
   [[address, pincode].filter(Boolean).join(', ')],
   [[contactName, phone].filter(Boolean).join(' · ')],
-  [taxId && `Tax ID ${taxId}`, CAPTION],
+  [taxId && `GSTIN ${taxId}`, CAPTION],
 ];
 
 function drawHead(doc, { number, status, createdAt, salon, wholesaler, note }) {
