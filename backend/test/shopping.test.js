@@ -47,6 +47,19 @@ test('a product’s offers come cheapest first and sold out last, with no coordi
   assert.doesNotMatch(JSON.stringify([page, nearby]), /"lat"|"lng"/);
 });
 
+test('a shelf keeps a sold-out shade in its place, hides one that is off, and sorts', async () => {
+  const { salon, wholesalers } = await newTown(market, { Mehta: 3 });
+  const [first, second, third] = await productsNamed('Inoa 1', 'Inoa 2', 'Inoa 3');
+  await market.offer(wholesalers.Mehta, first, { stock: 0 });
+  await market.offer(wholesalers.Mehta, second, { discountPct: 30 });
+  await market.offer(wholesalers.Mehta, third, { active: false });
+  const shelf = sort =>
+    salon.get(`/wholesalers/${wholesalers.Mehta.business.id}/shelf?sort=${sort}`);
+  assert.deepEqual(column(await shelf('name'), 'stock'), [0, 100]);
+  assert.deepEqual(column(await shelf('price'), 'name'), ['Inoa 2', 'Inoa 1']);
+  assert.deepEqual(column(await shelf('discount'), 'name'), ['Inoa 2', 'Inoa 1']);
+});
+
 test('a shelf lists shades in their order, and finds one by its code or its brand', async () => {
   const { salon, wholesalers } = await newTown(market, { Mehta: 3 });
   for (const shade of await productsNamed('Majirel 10', 'Majirel 4.25', 'Majirel 4', 'Majirel 5')) {

@@ -45,7 +45,7 @@ export const shoppingRoutes = [
     query: paging,
     handle: shopping.wholesalers,
   }),
-  route('GET /wholesalers/:id/shelf', 'All that one wholesaler has in stock', {
+  route('GET /wholesalers/:id/shelf', 'All that one wholesaler offers', {
     who,
     query: sorted,
     handle: shopping.shelf,

@@ -3,7 +3,8 @@ import { unitPricePaise } from '#domain/money.js';
 import { isOfferActive } from '#domain/offers.js';
 import { byId } from '../lib/database.js';
 import { derivedFrom } from '../lib/derived.js';
-import { browsePage, onSaleFor } from '../repositories/browse.repository.js';
+import { onSaleFor } from '../repositories/browse.repository.js';
+import { listingFilter } from '../repositories/listing-search.repository.js';
 import {
   listingOf,
   catchUpWithMarket,
@@ -70,15 +71,21 @@ export async function productOffersPage(salon, productId, paging) {
   }));
 }
 
-/** One wholesaler's offers, in Browse's order. */
-export async function shelfPage(salon, query) {
-  const page = await browsePage(salon, query);
-  const filter = {
-    wholesalerId: query.wholesalerId,
-    productId: { $in: page.items.map(({ id }) => id) },
-  };
-  const offers = byId(await offersSeenBy(salon, filter), 'productId');
-  return { ...page, items: page.items.flatMap(({ id }) => offers.get(id) ?? []) };
+const SHELF_RANK = {
+  name: () => 0,
+  price: offer => offer.unitPricePaise,
+  discount: offer => -offer.discountPct,
+};
+
+/** All of one wholesaler's offers. A sold-out shade keeps its place, where a salon looks for it. */
+export async function shelfPage(salon, { wholesalerId, ...query }) {
+  const isWanted = await listingFilter(query);
+  const offers = await offersSeenBy(salon, { wholesalerId });
+  return pageInMemory(
+    offers.filter(offer => isWanted(offer.listing)),
+    offer => [SHELF_RANK[query.sort](offer), offer.listing.sortKey],
+    query,
+  );
 }
 
 /** Who delivers to this salon, nearest first. */
