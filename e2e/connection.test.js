@@ -119,14 +119,10 @@ test('an ended sign-in returns to Sign in, and keeps the carts for the same acco
   const page = await app.visitAs(salon, `browse/${offer.productId}`);
   await press(page, /^Add/);
   await isStored(page, offer.id);
-  await (
-    await server.database()
-  )
-    .collection('sessions')
-    .deleteMany({
-      userId: { $exists: true },
-      byCodeAt: { $gt: new Date(salon.business.updatedAt) },
-    });
+  await (await server.database()).collection('sessions').deleteMany({
+    userId: { $exists: true },
+    byCodeAt: { $gt: new Date(salon.business.updatedAt) },
+  });
   await page.goto(`${server.url}/app/carts`);
   await signIn(server, page, salon.email);
   await see(page, wholesaler.business.name);
