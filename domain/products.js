@@ -3,15 +3,17 @@ export const PRODUCT_STATUSES = ['draft', 'pending', 'approved', 'rejected'];
 /** What a list can ask for. The last is approved products whose revision was turned down. */
 export const PRODUCT_STATUS_FILTERS = [...PRODUCT_STATUSES, 'revision_rejected'];
 
-export const PRODUCT_FIELDS = [
-  'name',
-  'categoryId',
-  'description',
-  'unit',
-  'sku',
-  'mrpPaise',
-  'images',
-];
+export const BLANK_PRODUCT = {
+  name: '',
+  categoryId: null,
+  description: '',
+  unit: '',
+  sku: '',
+  mrpPaise: null,
+  images: [],
+};
+
+export const PRODUCT_FIELDS = Object.keys(BLANK_PRODUCT);
 
 export const MAX_MRP_PAISE = 10_000_000;
 export const MAX_BULK_ITEMS = 500;

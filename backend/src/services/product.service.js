@@ -1,6 +1,7 @@
 import { amendRevision, changedFields, withRevision } from '#domain/changes.js';
 import {
   awaitsReview,
+  BLANK_PRODUCT,
   canDeleteProduct,
   missingForReview,
   PRODUCT_ACTIONS,
@@ -35,12 +36,7 @@ export const blankDraft = brand => ({
   _id: newId(),
   brandId: brand._id,
   brandName: brand.name,
-  categoryId: null,
-  description: '',
-  unit: '',
-  sku: '',
-  mrpPaise: null,
-  images: [],
+  ...BLANK_PRODUCT,
   status: 'draft',
   version: 0,
   createdAt: new Date(),

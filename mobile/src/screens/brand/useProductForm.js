@@ -2,25 +2,18 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { changedFields, pick, withRevision } from '#domain/changes.js';
-import { missingForReview, PRODUCT_FIELDS } from '#domain/products.js';
+import { BLANK_PRODUCT, missingForReview, PRODUCT_FIELDS } from '#domain/products.js';
 import { newProduct } from '#domain/schemas/product.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { differingFields } from '../products/ProductChanges';
 import { unsentCopyAt, useUnsentCopy } from './useUnsentCopy';
 
-const BLANK = {
-  name: '',
-  categoryId: null,
-  description: '',
-  unit: '',
-  sku: '',
-  mrpPaise: null,
-  images: [],
-};
-
 /** The brand's latest wording: a waiting revision, or a rejected one that it can now correct. */
 export const latestValues = product =>
-  pick({ ...BLANK, ...withRevision({ ...product, ...product?.rejectedRevision }) }, PRODUCT_FIELDS);
+  pick(
+    { ...BLANK_PRODUCT, ...withRevision({ ...product, ...product?.rejectedRevision }) },
+    PRODUCT_FIELDS,
+  );
 
 const conflictBetween = (saved, typed, followed = []) =>
   changedFields(saved, typed) && { saved, typed, followed };
