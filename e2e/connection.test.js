@@ -29,6 +29,7 @@ const offer = await market.offer(
 
 const stored = page => page.evaluate(() => JSON.stringify({ ...localStorage }));
 const isStored = (page, wanted) => eventually(async () => (await stored(page)).includes(wanted));
+const isErased = page => eventually(async () => (await stored(page)) === '{}');
 const radiusOf = async member => (await member.get('/me')).business.deliveryRadiusKm;
 const radiusField = page => page.getByRole('textbox');
 
@@ -141,7 +142,7 @@ test('signing out erases the device, and the next account sees nothing of the la
 
   await signOut(page);
   await field(otherTab, 'Email').waitFor();
-  assert.equal(await stored(page), '{}');
+  await isErased(page);
   assert.deepEqual(await page.context().cookies(), []);
 
   await signIn(server, page, second.email);
@@ -149,6 +150,30 @@ test('signing out erases the device, and the next account sees nothing of the la
   await isStored(page, second.order.number);
   await seeNo(page, first.order.number);
   assert.doesNotMatch(await stored(page), new RegExp(`First Salon|${first.order.number}`));
+});
+
+test('a tab that hears of a sign-out late leaves nothing behind either', async () => {
+  const salon = await salonWithOrder('Late Salon');
+  const page = await app.visitAs(salon, 'orders');
+  const lateTab = await page.context().newPage();
+  await lateTab.addInitScript(() =>
+    window.addEventListener('storage', event => event.stopImmediatePropagation()),
+  );
+  await lateTab.goto(`${server.url}/app/orders`);
+  await see(lateTab, salon.order.number);
+  const heldRefreshes = [];
+  await lateTab.route('**/auth/refresh', route => heldRefreshes.push(route));
+
+  await signOut(page);
+  await isErased(page);
+  await press(lateTab, 'Refresh');
+  await eventually(() => heldRefreshes.length > 0);
+  await heldRefreshes[0].continue();
+  await field(lateTab, 'Email').waitFor();
+  assert.equal(await stored(lateTab), '{}');
+
+  await lateTab.evaluate(() => localStorage.setItem('salonsetu\\cache', 'saved too late'));
+  await isErased(lateTab);
 });
 
 test('a browser holds no token where a script can read it, and no admin data', async () => {
@@ -159,7 +184,10 @@ test('a browser holds no token where a script can read it, and no admin data', a
   await press(page, 'Refresh');
   await page.clock.runFor(5000);
 
-  assert.deepEqual(Object.keys(JSON.parse(await stored(page))), ['salonsetu\\session']);
+  assert.deepEqual(Object.keys(JSON.parse(await stored(page))).sort(), [
+    'salonsetu\\owner',
+    'salonsetu\\signed-in',
+  ]);
   assert.equal(await page.evaluate(() => document.cookie), '');
   const [cookie] = await page.context().cookies();
   assert.deepEqual([cookie.httpOnly, cookie.sameSite], [true, 'Strict']);

@@ -72,13 +72,13 @@ export async function startApp(serverOptions) {
     // One test file opens more devices for its admin than an address gets codes.
     await (await server.database()).collection('tallies').deleteMany({});
     const code = await server.codeFrom(email, () => market.stranger.post('/auth/code', { email }));
-    const session = {
-      name: 'salonsetu\\session',
-      value: JSON.stringify({ ownerId: user.id, signedIn: true }),
-    };
+    const localStorage = [
+      { name: 'salonsetu\\owner', value: user.id },
+      { name: 'salonsetu\\signed-in', value: JSON.stringify(user.id) },
+    ];
     return visit(path, {
       ...options,
-      storageState: { cookies: [], origins: [{ origin: server.url, localStorage: [session] }] },
+      storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
       prepare: context =>
         context.request.post(`${server.url}/auth/login`, { data: { email, code, cookie: true } }),
     });

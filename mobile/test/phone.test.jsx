@@ -107,7 +107,9 @@ test('tokens are kept in the keystore, and an ended sign-in removes them', async
   await see('Argan Shampoo');
   const { refreshToken } = JSON.parse((await Keychain.getGenericPassword()).password);
   expect(refreshToken).toHaveLength(43);
-  expect(textStorage.getItem('session')).not.toContain(refreshToken);
+  await waitFor(() => expect(textStorage.getItem('cache')).toContain('Argan Shampoo'));
+  const stored = ['owner', 'signed-in', 'cache'].map(textStorage.getItem);
+  expect(stored.join()).not.toContain(refreshToken);
 
   await server.call('endAllSignIns', 'brand@example.com');
   await waitFor(async () => {

@@ -1,4 +1,4 @@
-import { currentAccountId, eraseSession, keepTokens } from '../auth/session';
+import { beginSession, currentAccountId, eraseSession } from '../auth/session';
 import { TOKEN_DELIVERY } from '../device/keystore';
 import { api } from './client';
 import { useRecord, useWrite } from './hooks';
@@ -16,7 +16,7 @@ export const useRequestCode = () =>
 export const useSignIn = () =>
   useWrite(
     async proof =>
-      keepTokens(await api.post('/auth/login', { ...proof, ...TOKEN_DELIVERY }, ANONYMOUS)),
+      beginSession(await api.post('/auth/login', { ...proof, ...TOKEN_DELIVERY }, ANONYMOUS)),
     { refreshes: false },
   );
 

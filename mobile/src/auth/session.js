@@ -1,16 +1,21 @@
 import { eraseTokens, readTokens, saveTokens } from '../device/keystore';
 import { resetAddress } from '../device/page';
-import { eraseStored, readStored, textStorage, useStored, writeStored } from '../storage/store';
+import {
+  readStored,
+  resetStored,
+  storedOwnerId,
+  textStorage,
+  useStored,
+  writeStored,
+} from '../storage/store';
 
 export const CACHE_KEY = 'cache';
-const SESSION_KEY = 'session';
+// Ending a sign-in only ever removes keys, so two tabs can do it in either order.
+const SIGNED_IN_KEY = 'signed-in';
 
-// `{ ownerId, signedIn }` is stored: whose things the device holds, and whether they may be shown.
-const accountIdOf = session => (session?.signedIn ? session.ownerId : null);
+export const currentAccountId = () => readStored(SIGNED_IN_KEY) ?? null;
 
-export const currentAccountId = () => accountIdOf(readStored(SESSION_KEY));
-
-export const useAccountId = () => accountIdOf(useStored(SESSION_KEY)[0]);
+export const useAccountId = () => useStored(SIGNED_IN_KEY)[0] ?? null;
 
 let held = {};
 
@@ -23,18 +28,22 @@ export async function currentTokens() {
   return held;
 }
 
-/** Takes the answer to a sign-in or a refresh. Another account's things are erased first. */
 export async function keepTokens(tokens) {
   await saveTokens(tokens);
   held = tokens;
-  if (readStored(SESSION_KEY)?.ownerId !== tokens.userId) eraseStored();
-  if (!currentAccountId()) writeStored(SESSION_KEY, { ownerId: tokens.userId, signedIn: true });
+}
+
+/** Takes the answer to a sign-in. Another account's things are erased first. */
+export async function beginSession(tokens) {
+  await keepTokens(tokens);
+  if (storedOwnerId() !== tokens.userId) resetStored(tokens.userId);
+  writeStored(SIGNED_IN_KEY, tokens.userId);
 }
 
 /** The sign-in ran out. Carts and unsent forms wait for the same account to return. */
 export function expireSession() {
   held = {};
-  writeStored(SESSION_KEY, { ...readStored(SESSION_KEY), signedIn: false });
+  writeStored(SIGNED_IN_KEY, undefined);
   textStorage.removeItem(CACHE_KEY);
   return eraseTokens();
 }
@@ -42,6 +51,6 @@ export function expireSession() {
 export function eraseSession() {
   held = {};
   resetAddress();
-  eraseStored();
+  resetStored();
   return eraseTokens();
 }

@@ -2,8 +2,9 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { createMMKV } from 'react-native-mmkv';
 import { onOtherTabChange } from '../device/page';
 
-// All that the app keeps on the device. It belongs to one account: see auth/session.js.
+// All that the app keeps on the device. It belongs to one account, its owner.
 const disk = createMMKV({ id: 'salonsetu' });
+const OWNER_KEY = 'owner';
 const parsed = new Map();
 const listeners = new Set();
 
@@ -14,9 +15,22 @@ function subscribe(listener) {
   return () => listeners.delete(listener);
 }
 
-onOtherTabChange(() => {
+export const storedOwnerId = () => disk.getString(OWNER_KEY);
+
+function reread() {
   parsed.clear();
   notify();
+}
+
+// A save can finish after its account has signed out, and must then leave nothing.
+function save(key, text) {
+  if (storedOwnerId()) disk.set(key, text);
+}
+
+onOtherTabChange(() => {
+  // A tab sees another's sign-out a moment late, and may have saved something in that moment.
+  if (!storedOwnerId()) disk.clearAll();
+  reread();
 });
 
 export function readStored(key) {
@@ -27,15 +41,16 @@ export function readStored(key) {
 /** `undefined` removes the key. */
 export function writeStored(key, value) {
   if (value === undefined) disk.remove(key);
-  else disk.set(key, JSON.stringify(value));
+  else save(key, JSON.stringify(value));
   parsed.set(key, value);
   notify();
 }
 
-export function eraseStored() {
+/** Erases everything, and gives the device to `ownerId` if there is one. */
+export function resetStored(ownerId) {
   disk.clearAll();
-  parsed.clear();
-  notify();
+  if (ownerId) disk.set(OWNER_KEY, ownerId);
+  reread();
 }
 
 /** Like `useState`, but shared between screens and kept across restarts. It starts undefined. */
@@ -50,6 +65,6 @@ export function useStored(key) {
 
 export const textStorage = {
   getItem: key => disk.getString(key),
-  setItem: (key, text) => disk.set(key, text),
+  setItem: save,
   removeItem: key => disk.remove(key),
 };
