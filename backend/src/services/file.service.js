@@ -21,7 +21,7 @@ async function requireRoom(ownerId, purpose, bytes) {
     throw new Refusal(
       'too_large',
       `This account has used its ${STORAGE_MB[purpose]} MB for ${purpose}s. ` +
-        'Files that are not in use are cleared after a day.',
+        'Uploads that were never attached are cleared after a day.',
     );
   }
 }
