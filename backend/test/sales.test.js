@@ -105,6 +105,30 @@ test('a day already reported follows a late acceptance and a cancellation', asyn
   assert.deepEqual([totalPaise, topProducts, topSalons], [0, [], []]);
 });
 
+test('days are summed once a night, before anyone asks for them', async () => {
+  const { offers, sell, sales } = await shop();
+  const sellDaysAgo = async days => {
+    const order = await sell([[offers[1], 1]]);
+    await placeAt(order, Date.now() - days * DAY_MS);
+    const { wholesalerId } = await database.collection('orders').findOne({ number: order.number });
+    return wholesalerId;
+  };
+  const wholesalerId = await sellDaysAgo(1);
+  const summedDates = async () => {
+    await server.runJobs();
+    return database.collection('sales_days').distinct('date', { wholesalerId });
+  };
+  const yesterday = indianDateOf(Date.now() - DAY_MS);
+  await database
+    .collection('meta')
+    .updateOne({ _id: 'salesSummarisedOn' }, { $set: { value: yesterday } });
+  assert.deepEqual(await summedDates(), [yesterday]);
+
+  await sellDaysAgo(2);
+  assert.deepEqual(await summedDates(), [yesterday]);
+  assert.equal((await sales(7)).totalPaise, 100_000);
+});
+
 test('a deleted salon keeps its figures but loses its name, which no summary held', async () => {
   const { wholesaler, offers, sell, sales } = await shop();
   const leaver = await market.member('salon', { name: 'Farewell Parlour' });

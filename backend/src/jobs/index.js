@@ -4,9 +4,15 @@ import { preloadPriceLists } from '../repositories/price-list.repository.js';
 import { sweepUnattachedUploads } from '../services/file.service.js';
 import { sendQueuedMail } from '../services/mail.service.js';
 import { receiveOverdueOrders } from '../services/order.service.js';
+import { summariseSales } from '../services/sales.service.js';
 
 /** Every process runs every job. Each claims its work in the database, so nothing is done twice. */
-export const JOBS = { receiveOverdueOrders, sendQueuedMail, sweepUnattachedUploads };
+export const JOBS = {
+  receiveOverdueOrders,
+  sendQueuedMail,
+  sweepUnattachedUploads,
+  summariseSales,
+};
 
 function repeat(name, job, signal) {
   let running;

@@ -1,7 +1,9 @@
-import { lastIndianDates } from '#domain/sales.js';
+import { lastIndianDates, SALES_PERIODS } from '#domain/sales.js';
 import { byId } from '../lib/database.js';
 import { Business } from '../models/business.model.js';
 import { Listing } from '../models/listing.model.js';
+import { claimDate } from '../models/meta.model.js';
+import { allWholesalers, refreshMarket } from '../repositories/market.repository.js';
 import { salesDays } from '../repositories/sales.repository.js';
 
 const TOP = 10;
@@ -52,4 +54,15 @@ export async function salesReport(actor, dayCount) {
     topProducts,
     topSalons,
   };
+}
+
+/** Once a day, so that no report has more than a day to add up. A report makes up for a missed run. */
+export async function summariseSales(signal) {
+  const dates = lastIndianDates(Math.max(...SALES_PERIODS), Date.now());
+  if (!(await claimDate('salesSummarisedOn', dates.at(-1)))) return;
+  await refreshMarket();
+  for (const { _id } of allWholesalers()) {
+    if (signal?.aborted) return;
+    await salesDays(_id, dates);
+  }
 }
