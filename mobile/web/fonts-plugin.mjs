@@ -41,6 +41,7 @@ export function subsetFonts(sourceFolder) {
       family,
       file: `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
       text: LATIN,
+      weight: parseInt(weight),
     })),
     {
       family: 'MaterialDesignIcons',
@@ -55,11 +56,11 @@ export function subsetFonts(sourceFolder) {
     async load(id) {
       if (id === GLYPH_MAP) return JSON.stringify(glyphs);
       if (id !== `\0${STYLESHEET}`) return null;
-      const rules = fonts.map(async ({ family, file, text }) => {
+      const rules = fonts.map(async ({ family, file, text, weight = 400 }) => {
         const whole = readFileSync(require.resolve(file));
         const source = await subsetFont(whole, text, { targetFormat: 'woff2' });
         const asset = this.emitFile({ type: 'asset', name: `${family}.woff2`, source });
-        return `@font-face { font-family: '${family}'; src: url('__VITE_ASSET__${asset}__'); font-display: swap; }`;
+        return `@font-face { font-family: '${family}'; font-weight: ${weight}; src: url('__VITE_ASSET__${asset}__'); font-display: swap; }`;
       });
       return (await Promise.all(rules)).join('\n');
     },

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   content: { minHeight: TOUCH },
   padded: { paddingHorizontal: space.md },
-  label: { fontFamily: fonts.semiBold, fontSize: 15 },
+  label: { ...fonts.semiBold, fontSize: 15 },
   icon: { width: TOUCH, height: TOUCH, margin: 0, borderRadius: corners.pill },
 });

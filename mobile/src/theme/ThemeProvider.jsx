@@ -8,7 +8,7 @@ const everyKey = (object, value) =>
 const paperTheme = {
   ...MD3LightTheme,
   fonts: configureFonts({
-    config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+    config: { ...fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
     ...MD3LightTheme.colors,

@@ -41,16 +41,20 @@ export const TOUCH = 44;
 
 export const widths = { sidebarFrom: 900, sidebar: 232, reading: 760, listPane: 400, dialog: 480 };
 
-const family = name => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+// A browser needs the weight too, for scripts such as Devanagari that Inter leaves to its own fonts.
+const font = (name, fontWeight) =>
+  Platform.OS === 'web'
+    ? { fontFamily: `${name}, system-ui, sans-serif`, fontWeight }
+    : { fontFamily: name };
 
 export const fonts = {
-  regular: family('Inter-Regular'),
-  semiBold: family('Inter-SemiBold'),
-  extraBold: family('Inter-ExtraBold'),
+  regular: font('Inter-Regular', '400'),
+  semiBold: font('Inter-SemiBold', '600'),
+  extraBold: font('Inter-ExtraBold', '800'),
 };
 
-const face = (fontFamily, fontSize, lineHeight, color) => ({
-  fontFamily,
+const face = (weighted, fontSize, lineHeight, color) => ({
+  ...weighted,
   fontSize,
   lineHeight,
   color,

@@ -103,7 +103,7 @@ export function PasswordField(props) {
 
 const styles = StyleSheet.create({
   code: {
-    fontFamily: fonts.semiBold,
+    ...fonts.semiBold,
     fontSize: type.title.fontSize,
     letterSpacing: 4,
     textAlign: 'center',
