@@ -49,7 +49,7 @@ const answer = route => async (req, res) => {
   // Not res.json, which spends as long again on negotiation that the API has no use for.
   res.statusCode = route.status;
   if (result !== undefined) res.setHeader('Content-Type', 'application/json; charset=utf-8');
-  res.end(JSON.stringify(result));
+  res.end(typeof result === 'string' ? result : JSON.stringify(result));
 };
 
 const resourceOf = path => path.split('/', 2)[1];

@@ -192,9 +192,13 @@ test('nothing of a deleted brand is left in any collection or file', async () =>
     [offer, 1],
     [rival, 1],
   ]);
+  const newest = async () => (await wholesaler.get('/orders')).items[0];
+  assert.deepEqual(await newest(), order);
   await deleteAndSearch(person, ['imports', 'listings', 'orders', 'products']);
 
-  const { lines } = await act(wholesaler, '/orders', order, 'accept');
+  const listed = await newest();
+  const { lines } = await act(wholesaler, '/orders', listed, 'accept');
+  assert.deepEqual(listed.lines, lines);
   assert.deepEqual(
     lines.map(line => line.brandName),
     ['Deleted business', brand.business.name],

@@ -55,6 +55,27 @@ test('check 9: an order delivered 72 hours ago is received by the system, proble
   assert.equal((await trade.salon.get(`/orders/${early.id}`)).status, 'delivered');
 });
 
+test('a list that was read before shows each later change, from another server too', async context => {
+  const { salon, wholesaler, place } = await openTrade(market, products);
+  const elsewhere = apiClient(await startSecondServer(context), salon.token);
+  const untouched = await place(1);
+  let order = await place(2);
+  for (const change of [
+    () => salon.patch(`/orders/${order.id}`, { version: order.version, note: '"Gate" 2\n]}' }),
+    () => actOnOrder(wholesaler, order, 'accept'),
+    () => actOnOrder(wholesaler, order, 'dispatch'),
+    () => actOnOrder(salon, order, 'report-problem', { reason: 'One bottle leaked' }),
+  ]) {
+    order = await change();
+    assert.deepEqual(await elsewhere.get('/orders'), {
+      items: [order, untouched],
+      nextCursor: null,
+    });
+  }
+  const { nextCursor } = await elsewhere.get('/orders?limit=1');
+  assert.deepEqual((await elsewhere.get(`/orders?cursor=${nextCursor}`)).items, [untouched]);
+});
+
 test('orders that fell due in downtime are received once, at start or by racing servers', async context => {
   const trade = await openTrade(market, products);
   const overdue = count =>

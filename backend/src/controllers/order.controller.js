@@ -5,32 +5,8 @@ import { orderCounts, orderPage } from '../repositories/order.repository.js';
 import { linesWithOffers } from '../services/order-lines.service.js';
 import { placeOrder } from '../services/order-placing.service.js';
 import { actOnOrder, findOrder } from '../services/order.service.js';
-import { present, presentPage } from './present.js';
-
-// Written out, because an object of fixed shape is much quicker to build and to serialise.
-const presentSummary = order => ({
-  id: order._id.toHexString(),
-  number: order.number,
-  salonId: order.salonId.toHexString(),
-  salonName: order.salon.name,
-  wholesalerId: order.wholesalerId.toHexString(),
-  wholesalerName: order.wholesaler.name,
-  lineCount: order.lineCount,
-  totalPaise: order.totalPaise,
-  mrpTotalPaise: order.mrpTotalPaise,
-  status: order.status,
-  statusAt: (order.statusAt ?? order.history.at(-1).at).toISOString(),
-  editRequest: order.editRequest ?? null,
-  editedAt: order.editedAt ?? null,
-  problemAt: order.problemAt ?? null,
-  version: order.version,
-  createdAt: order.createdAt.toISOString(),
-  updatedAt: order.updatedAt.toISOString(),
-});
-
-const DETAILS = ['salon', 'wholesaler', 'lines', 'note', 'reason', 'problems', 'history'];
-
-const presentOrder = order => Object.assign(present(order, DETAILS), presentSummary(order));
+import { presentOrder, presentSummary, wholePageJson } from './present-order.js';
+import { presentPage } from './present.js';
 
 /** A wholesaler who has yet to decide sees each line's `stock`. */
 async function presentTo(actor, order) {
@@ -43,10 +19,9 @@ async function presentTo(actor, order) {
 }
 
 export const list = async ({ actor, query }) =>
-  presentPage(
-    await orderPage(actor, query),
-    query.view === 'summary' ? presentSummary : presentOrder,
-  );
+  query.view === 'summary'
+    ? presentPage(await orderPage(actor, query, 'summary'), presentSummary)
+    : wholePageJson(await orderPage(actor, query, 'stamp'));
 
 export const counts = ({ actor }) => orderCounts(actor);
 

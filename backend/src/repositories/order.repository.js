@@ -15,6 +15,8 @@ const SUMMARY = {
   statusAt: { $last: '$history.at' },
 };
 
+const FIELDS_OF_VIEW = { summary: SUMMARY, stamp: { version: 1, updatedAt: 1 } };
+
 /** The filter for the orders that this actor may see. */
 export const ordersOf = ({ role, business }) =>
   role === 'admin' ? {} : { [`${role}Id`]: business._id };
@@ -31,12 +33,14 @@ function selection({ attention, problem, awaitingSalon }) {
   return { filter: awaitingSalon && AWAITING_SALON, sort: { createdAt: -1 } };
 }
 
-export function orderPage(actor, query) {
-  const { status, q, salonId, wholesalerId, view, cursor, limit } = query;
+/** `view` is `summary`, or `stamp` for just enough to tell whether an order has changed. */
+export function orderPage(actor, query, view) {
+  const { status, q, salonId, wholesalerId, cursor, limit } = query;
   const { filter, sort } = selection(query);
   // A common word matches orders nationwide, so a party's own are the shorter way through.
   const hint =
     q && actor.role !== 'admin' ? { [`${actor.role}Id`]: 1, createdAt: -1, _id: -1 } : undefined;
+  const select = { ...FIELDS_OF_VIEW[view], [Object.keys(sort)[0]]: 1 };
   return findPage(
     Order,
     {
@@ -47,9 +51,11 @@ export function orderPage(actor, query) {
       ...searchFilter(q),
       ...ordersOf(actor),
     },
-    { sort, select: view === 'summary' ? SUMMARY : '-searchWords', cursor, limit, hint },
+    { sort, select, cursor, limit, hint },
   );
 }
+
+export const wholeOrders = ids => Order.find({ _id: { $in: ids } }, '-searchWords').lean();
 
 const countOf = filter => Order.countDocuments(filter).limit(MAX_TAB_COUNT);
 

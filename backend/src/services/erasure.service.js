@@ -105,7 +105,11 @@ async function eraseFromOrderLines(brandId) {
   await Business.updateMany({ _id: sellers }, { $inc: { lock: 1 } });
   await Order.updateMany(
     { wholesalerId: sellers, 'lines.productId': productId },
-    { 'lines.$[theirs].brandName': DELETED_BUSINESS_NAME, 'lines.$[theirs].image': null },
+    {
+      'lines.$[theirs].brandName': DELETED_BUSINESS_NAME,
+      'lines.$[theirs].image': null,
+      $inc: { version: 1 },
+    },
     { arrayFilters: [{ 'theirs.productId': productId }] },
   );
 }
