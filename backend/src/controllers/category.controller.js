@@ -4,7 +4,6 @@ import {
   editCategory,
   listCategories,
   moveProducts,
-  productCountsByCategory,
 } from '../services/category.service.js';
 import { present } from './present.js';
 
@@ -13,10 +12,10 @@ const presentCategory = category =>
 
 export async function list({ actor, query }) {
   const categories = await listCategories();
-  const counts = query.counts && actor.role === 'admin' && (await productCountsByCategory());
+  const withCounts = query.counts && actor.role === 'admin';
   const items = categories.map(category => ({
     ...presentCategory(category),
-    ...(counts && { productCount: counts.get(String(category._id)) ?? 0 }),
+    ...(withCounts && { productCount: category.productCount }),
   }));
   return { items, nextCursor: null };
 }

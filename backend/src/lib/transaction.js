@@ -16,20 +16,27 @@ const OPTIONS = {
 const current = new AsyncLocalStorage();
 const lastInLine = new Map();
 
-/** Adds a record in the one round trip that ends the transaction. It is stored as given. */
-export function insertOnCommit(Model, document) {
+function writeOnCommit(Model, write) {
   const namespace = `${mongoose.connection.name}.${Model.collection.name}`;
-  current.getStore().inserts.push({ namespace, name: 'insertOne', document });
+  current.getStore().writes.push({ namespace, ...write });
 }
+
+/** Adds a record in the one round trip that ends the transaction. It is stored as given. */
+export const insertOnCommit = (Model, document) =>
+  writeOnCommit(Model, { name: 'insertOne', document });
+
+/** Updates a record in that round trip, so that a long transaction holds it only at its end. */
+export const updateOnCommit = (Model, _id, update) =>
+  writeOnCommit(Model, { name: 'updateOne', filter: { _id }, update });
 
 /** Runs once the transaction has committed. Its failure is logged and undoes nothing. */
 export function afterCommit(effect) {
   current.getStore().effects.add(effect);
 }
 
-async function insertAll(inserts, session) {
+async function writeAll(writes, session) {
   try {
-    await mongoose.connection.getClient().bulkWrite(inserts, { session });
+    await mongoose.connection.getClient().bulkWrite(writes, { session });
   } catch (error) {
     // The wrapper hides the label by which the driver knows to rerun a write conflict.
     throw error.cause ?? error;
@@ -48,11 +55,11 @@ async function abandon({ serverSession }) {
 }
 
 async function attempt(work, session) {
-  const pending = { inserts: [], effects: new Set() };
+  const pending = { writes: [], effects: new Set() };
   let result;
   try {
     result = await current.run(pending, work);
-    if (pending.inserts.length > 0) await insertAll(pending.inserts, session);
+    if (pending.writes.length > 0) await writeAll(pending.writes, session);
   } catch (error) {
     if (!isOutage(error)) throw error;
     abandon(session);

@@ -1,8 +1,8 @@
 import { changedFields } from '#domain/changes.js';
 import { fold } from '#domain/search.js';
-import { byId } from '../lib/database.js';
+import { byId, toId } from '../lib/database.js';
 import { found, invalid, Refusal } from '../lib/errors.js';
-import { inTransaction } from '../lib/transaction.js';
+import { inTransaction, updateOnCommit } from '../lib/transaction.js';
 import { Category } from '../models/category.model.js';
 import { Product } from '../models/product.model.js';
 import { audit } from './audit.service.js';
@@ -28,10 +28,19 @@ export async function leafCategories() {
     }));
 }
 
-/** By category id. A waiting revision counts in the category that it asks for. */
-export async function productCountsByCategory() {
-  const counts = await Product.aggregate().unwind('categoryIds').sortByCount('categoryIds');
-  return new Map(counts.map(({ _id, count }) => [String(_id), count]));
+/** Keeps the categories' counts in step as the products `before` are replaced by those `after`. */
+export function recountCategories(before, after) {
+  const deltas = new Map();
+  const tally = (products, step) =>
+    products
+      .flatMap(product => product.categoryIds ?? [])
+      .map(String)
+      .forEach(id => deltas.set(id, (deltas.get(id) ?? 0) + step));
+  tally(before, -1);
+  tally(after, 1);
+  for (const [id, delta] of deltas) {
+    if (delta !== 0) updateOnCommit(Category, toId(id), { $inc: { productCount: delta } });
+  }
 }
 
 /** Writes the categories, so that none can be archived or given a child under a new product. */
@@ -95,6 +104,9 @@ async function moveAllProducts(from, to) {
     { updatePipeline: true },
   );
   await dropSettledRevisions(to);
+  const productCount = await Product.countDocuments({ categoryIds: to });
+  await Category.updateOne({ _id: to }, { productCount });
+  await Category.updateOne({ _id: from }, { productCount: 0 });
   await updateListings({ categoryId: from }, { categoryId: to });
   return moved;
 }

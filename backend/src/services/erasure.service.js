@@ -13,6 +13,7 @@ import { SignInCode } from '../models/session.model.js';
 import { Upload } from '../models/upload.model.js';
 import { User } from '../models/user.model.js';
 import { ordersOfUser } from '../repositories/user.repository.js';
+import { recountCategories } from './category.service.js';
 import { hideListings, updateListings } from './listing.service.js';
 import { orderSearchWords } from './order.service.js';
 import { announceQueuesOnCommit } from './queue.service.js';
@@ -37,6 +38,7 @@ function keepingOnly(Model, kept, values) {
 }
 
 async function eraseCatalogue(brandId) {
+  recountCategories(await Product.find({ brandId }, 'categoryIds').lean(), []);
   await Product.deleteMany({ brandId });
   // Listings stay, hidden, because wholesalers still hold stock of them.
   await hideListings({ brandId }, 'brand_deleted');

@@ -14,7 +14,7 @@ import { Business } from '../models/business.model.js';
 import { Product } from '../models/product.model.js';
 import { productIndexFields } from '../repositories/product.repository.js';
 import { audit } from './audit.service.js';
-import { holdLeafCategories } from './category.service.js';
+import { holdLeafCategories, recountCategories } from './category.service.js';
 import { attachFiles } from './file.service.js';
 import { onceForKey } from './idempotency.service.js';
 import { announceQueuesOnCommit } from './queue.service.js';
@@ -85,6 +85,7 @@ export async function saveProducts(products) {
   await Product.bulkWrite(
     saved.map(({ _id, ...update }) => ({ updateOne: { filter: { _id }, update, upsert: true } })),
   );
+  recountCategories(products, saved);
   return saved;
 }
 
@@ -138,5 +139,6 @@ export const deleteDraft = (actor, id) =>
       );
     }
     await Product.deleteOne({ _id: id });
+    recountCategories([product], []);
     audit(actor, 'product.delete', product._id, { name: product.name });
   });
