@@ -51,6 +51,11 @@ const Filters = memo(function Filters({
   );
 });
 
+// It holds the query, so that arriving results do not redraw the screen around them.
+function Products({ wanted, ...list }) {
+  return <PagedList query={useBrowse(wanted)} row={ProductCard} columns={useColumns()} {...list} />;
+}
+
 export function BrowseScreen() {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
@@ -58,7 +63,6 @@ export function BrowseScreen() {
   const [brand, setBrand] = useState();
   const [sort, setSort] = useState();
   const summary = useBrowseSummary().data;
-  const products = useBrowse({ q, categoryId, brandId: brand?.id, sort });
   const count = summary?.wholesalerCount;
   const nothingOnOffer = {
     icon: 'storefront-outline',
@@ -82,10 +86,8 @@ export function BrowseScreen() {
       <ListControls>
         <SearchBox label={t('shop.browse.search')} onSearch={setQ} />
       </ListControls>
-      <PagedList
-        query={products}
-        row={ProductCard}
-        columns={useColumns()}
+      <Products
+        wanted={{ q, categoryId, brandId: brand?.id, sort }}
         header={count === 0 ? undefined : filters}
         filtered={count !== 0 && Boolean(q || categoryId || brand)}
         empty={count === 0 ? nobodyDelivers(t) : nothingOnOffer}

@@ -54,6 +54,21 @@ function SelectionBar({ selection, filters, onOffer }) {
   );
 }
 
+// It holds the query, so that arriving results do not redraw the screen around them.
+function Products({ filters, selection }) {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useCatalogue(filters)}
+      row={CatalogueRow}
+      rowProps={useMemo(() => ({ selection }), [selection])}
+      columns={useIsWide() ? 2 : 1}
+      filtered={Object.values(filters).some(Boolean)}
+      empty={{ title: t('stock.catalogue.empty'), text: t('stock.catalogue.emptyText') }}
+    />
+  );
+}
+
 export function CatalogueScreen() {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
@@ -63,11 +78,6 @@ export function CatalogueScreen() {
   const [isOffering, setIsOffering] = useState(false);
   const selection = useSelection();
   const filters = { q, categoryId, brandId: brand?.id };
-  const products = useCatalogue(filters);
-  const rowProps = useMemo(
-    () => ({ selection: isSelecting ? selection : undefined }),
-    [isSelecting, selection],
-  );
   function stopSelecting() {
     setIsSelecting(false);
     selection.clear();
@@ -98,14 +108,7 @@ export function CatalogueScreen() {
           <BrandFilter value={brand} onChange={setBrand} />
         </ChipRow>
       </ListControls>
-      <PagedList
-        query={products}
-        row={CatalogueRow}
-        rowProps={rowProps}
-        columns={useIsWide() ? 2 : 1}
-        filtered={q || categoryId || brand}
-        empty={{ title: t('stock.catalogue.empty'), text: t('stock.catalogue.emptyText') }}
-      />
+      <Products filters={filters} selection={isSelecting ? selection : undefined} />
       {isOffering && (
         <OfferManyDialog
           products={selection.items}
