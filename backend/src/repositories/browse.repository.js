@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { unitPricePaise } from '#domain/money.js';
+import { derivedFrom } from '../lib/derived.js';
 import { listingFilter, searchCandidates } from './listing-search.repository.js';
 import {
-  listingAt,
   listingsByName,
   catchUpWithMarket,
   slotCount,
@@ -17,23 +17,33 @@ const merges = new LRUCache({
   sizeCalculation: merge => merge.allListings.length + 100,
 });
 
+// Merging reads these for every offer in a city, and flat arrays stay in the processor's cache.
+const columnsOf = derivedFrom(listings => {
+  const visibleRuns = new Int32Array(slotCount()).fill(-1);
+  for (const { slot, visible, run } of listings) {
+    if (visible) visibleRuns[slot] = run;
+  }
+  return { visibleRuns, slotsByName: Uint32Array.from(listings, ({ slot }) => slot) };
+});
+
 function mergePriceLists(priceLists) {
+  const allListings = listingsByName();
+  const { visibleRuns, slotsByName } = columnsOf(allListings);
   const offerCounts = new Uint16Array(slotCount());
   const bestTenths = new Uint16Array(slotCount());
   for (const { slots, discountTenths, runs } of priceLists) {
     for (let index = 0; index < slots.length; index++) {
       const slot = slots[index];
-      const listing = listingAt(slot);
-      if (!listing?.visible || listing.run !== runs[index]) continue;
+      if (visibleRuns[slot] !== runs[index]) continue;
       offerCounts[slot]++;
       bestTenths[slot] = Math.max(bestTenths[slot], discountTenths[index]);
     }
   }
-  const bestDiscountPct = listing => bestTenths[listing.slot] / 10;
+  const bestDiscountPct = ({ slot }) => bestTenths[slot] / 10;
   return {
-    allListings: listingsByName(),
+    allListings,
     bySort: {},
-    listings: listingsByName().filter(listing => offerCounts[listing.slot] > 0),
+    listings: allListings.filter((_, place) => offerCounts[slotsByName[place]] > 0),
     offerCount: listing => offerCounts[listing.slot] ?? 0,
     bestDiscountPct,
     lowestPricePaise: listing => unitPricePaise(listing.mrpPaise, bestDiscountPct(listing)),
@@ -61,11 +71,10 @@ const RANK_BY = {
 
 /** Packs each whole-number rank with its place, because a typed array sorts many times faster. */
 function sortByRank(listings, rankOf) {
-  const packed = Float64Array.from(
-    listings,
-    (listing, place) => rankOf(listing) * listings.length + place,
-  );
-  return Array.from(packed.sort(), both => listings[both % listings.length]);
+  const packed = new Float64Array(listings.length);
+  listings.forEach((listing, place) => (packed[place] = rankOf(listing) * listings.length + place));
+  packed.sort();
+  return listings.map((_, place) => listings[packed[place] % listings.length]);
 }
 
 function sortedPage(onSale, isWanted, query) {

@@ -31,8 +31,6 @@ export function slotOf(productId) {
 
 export const slotCount = () => listings.length;
 
-export const listingAt = slot => listings[slot];
-
 export const listingOf = productId => listings[slots.get(String(productId))];
 
 function rememberListing({ _id, ...listing }) {
