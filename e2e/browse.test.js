@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { eventually } from '../backend/test/support/server.js';
+import { importFile } from '../backend/test/support/spreadsheets.js';
 import { editOffer, newTown, setRadius } from '../backend/test/support/town.js';
 import {
   button,
@@ -106,6 +107,30 @@ test('a salon searches, filters and sorts, then sees who is cheapest and who is 
   assert.equal(await field(page, 'Quantity: Khan').inputValue(), '6');
   await see(page, '₹2,625.00');
   await checkAccessibility(page);
+});
+
+test('a search replaces every card of a long list, and scrolls on to its last result', async () => {
+  const { salon, wholesalers } = await newTown(market, { Mehta: 2 });
+  const brand = await market.member('brand');
+  const rows = ['Ash', 'Gold'].flatMap(tone =>
+    Array.from({ length: 45 }, (_, shade) => `${tone} ${shade + 1},${tone}-${shade},300,Skin`),
+  );
+  await importFile(brand, ['Name,SKU,MRP,Category', ...rows], { submit: true });
+  const { items } = await brand.get('/products?limit=100');
+  await market.admin.post('/products/bulk', { action: 'approve', items });
+  const productIds = items.map(({ id }) => id);
+  await wholesalers.Mehta.post('/offers/bulk', { productIds, discountPct: 10, stock: 5 });
+
+  const page = await app.visitAs(salon, 'browse');
+  await see(page, 'Ash 6');
+  await field(page, 'Search products or brands').fill('gold');
+  await see(page, 'Gold 6');
+  await seeNo(page, /Ash \d/);
+  await text(page, 'Gold 1').hover();
+  await eventually(async () => {
+    await page.mouse.wheel(0, 600);
+    return text(page, 'Gold 45').isVisible();
+  });
 });
 
 test('a shelf fills one cart, which survives a restart and takes no 51st product', async () => {

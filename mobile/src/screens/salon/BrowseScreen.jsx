@@ -9,6 +9,7 @@ import { ListControls, PagedList } from '../../components/PagedList';
 import { BrandFilter } from '../../components/Pickers';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { useInSteps } from '../../hooks/useInSteps';
 import { useIsWide } from '../../hooks/useIsWide';
 import { widths } from '../../theme';
 import { CategoryRail } from './CategoryRail';
@@ -53,7 +54,9 @@ const Filters = memo(function Filters({
 
 // It holds the query, so that arriving results do not redraw the screen around them.
 function Products({ wanted, ...list }) {
-  return <PagedList query={useBrowse(wanted)} row={ProductCard} columns={useColumns()} {...list} />;
+  const columns = useColumns();
+  const query = useInSteps(useBrowse(wanted), 2 * columns);
+  return <PagedList {...{ query, columns }} row={ProductCard} {...list} />;
 }
 
 export function BrowseScreen() {

@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
+import { useInSteps } from '../../hooks/useInSteps';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useSelection } from '../../hooks/useSelection';
 import { CatalogueRow } from './CatalogueRow';
@@ -59,7 +60,7 @@ function Products({ filters, selection }) {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={useCatalogue(filters)}
+      query={useInSteps(useCatalogue(filters), 4)}
       row={CatalogueRow}
       rowProps={useMemo(() => ({ selection }), [selection])}
       columns={useIsWide() ? 2 : 1}
