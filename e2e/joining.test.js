@@ -104,10 +104,13 @@ test('check 2: a rejected brand sees the reason, edits, resubmits and is pending
   await see(page, 'may have a typing mistake');
   await checkAccessibility(page);
   await press(page, 'Step 4: Check');
+  // The edit is saved, and then the network fails, so Retry has only that answer to go by.
   await server.fail('POST /businesses/.*/submit');
+  await server.fail('GET /me', { times: 100 });
   await press(page, 'Resubmit');
   await press(page, 'Retry');
   await see(page, 'Pending', { exact: true });
+  await server.heal();
   const { regStatus, taxId, ...business } = await businessOf(brand);
   assert.deepEqual([regStatus, taxId, pinOf(business)], ['pending', '22AAAAA0000A1Z5', BANDRA]);
 

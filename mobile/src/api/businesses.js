@@ -25,14 +25,31 @@ export const useFindPincodeCentre = () =>
 
 export const useRegister = () => useWrite(values => api.post('/businesses', values));
 
+/** An owner reads the business from `/me`, and the next write needs its version before that reloads. */
+function useBusinessWrite(send) {
+  const client = useQueryClient();
+  const showInAccount = business =>
+    client.setQueriesData({ queryKey: keyOf('/me') }, me =>
+      me?.business?.id === business.id
+        ? { ...me, business, regStatus: business.regStatus }
+        : undefined,
+    );
+  return useWrite(
+    async variables => {
+      const business = await send(variables);
+      showInAccount(business);
+      return business;
+    },
+    { collection: '/businesses' },
+  );
+}
+
 /** Takes `{ id, version }` and the changed fields. */
 export const useEditBusiness = () =>
-  useWrite(({ id, ...changes }) => api.patch(`/businesses/${id}`, changes), {
-    collection: '/businesses',
-  });
+  useBusinessWrite(({ id, ...changes }) => api.patch(`/businesses/${id}`, changes));
 
 export const useResubmit = () =>
-  useWrite(({ id, version }) => api.post(`/businesses/${id}/submit`, { version }));
+  useBusinessWrite(({ id, version }) => api.post(`/businesses/${id}/submit`, { version }));
 
 /** Asked afresh, since other admins work on the queue too, and under the filters last used. */
 async function nextInQueue(client, decided) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useEditBusiness } from '../../api/businesses';
-import { useRefresh } from '../../api/hooks';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { leaveSaved, LeaveWarning } from '../../components/LeaveWarning';
@@ -44,14 +43,12 @@ export function EditBusinessScreen({ navigation }) {
   const editor = useBusinessForm(business);
   const { form, files, typedChanges, changesIn } = editor;
   const edit = useEditBusiness();
-  const refresh = useRefresh();
 
   const submit = form.submitTo(async values => {
     const saved = await edit.mutateAsync({
       ...pick(business, ['id', 'version']),
       ...changesIn(values),
     });
-    await refresh('/me');
     const isRevised =
       saved.pendingRevision && changedFields(business, pick(saved, ['pendingRevision']));
     toast.success(t(isRevised ? 'account.edit.sent' : 'account.edit.saved'));

@@ -55,8 +55,7 @@ export function useApplication(business, onEdited) {
     await (business ? sendEdit(checked) : register.mutateAsync(checked));
     isSent.current = true;
     setDraft(undefined);
-    await refresh('/me');
-    if (business) onEdited();
+    await (business ? onEdited() : refresh('/me'));
   });
 
   async function submit() {
