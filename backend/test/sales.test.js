@@ -6,7 +6,8 @@ import { refused } from './support/client.js';
 import { act, openMarket } from './support/market.js';
 import { startTestServer } from './support/server.js';
 
-const server = await startTestServer();
+// Its jobs run only when a test says so.
+const server = await startTestServer({ env: { JOB_INTERVAL_SECONDS: 3600 } });
 after(() => server.stop());
 const market = await openMarket(server);
 const database = await server.database();

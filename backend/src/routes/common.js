@@ -10,10 +10,10 @@ export const SALON = ['salon'];
 
 /**
  * One endpoint, such as `route('POST /orders', 'Place an order', { … })`. The options are `who`
- * and `handle`, which gives the answer or its JSON; the Zod schemas `params`, `query`, `headers` and `body`; `status`, if not 200;
- * `upload`, for a multipart `file`; `download`, its media type, if it answers with a file;
- * `compress`, if its answer is large enough to be worth compressing; and `signIn`, if it counts
- * toward the limit on sign-ins.
+ * and `handle`, which gives the answer or its JSON; the Zod schemas `params`, `query`, `headers`
+ * and `body`; `status`, if not 200; `upload`, for a multipart `file`; `download`, its media type,
+ * if it answers with a file; `compress`, if its answer is large enough to be worth compressing;
+ * and `signIn`, if it counts toward the limit on sign-ins.
  */
 export function route(address, summary, options) {
   const [method, path] = address.split(' ');
