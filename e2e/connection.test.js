@@ -4,6 +4,7 @@ import { ADMIN_EMAIL } from '../backend/test/support/market.js';
 import { eventually } from '../backend/test/support/server.js';
 import {
   button,
+  checkAccessibility,
   dialog,
   field,
   isDisabled,
@@ -54,6 +55,22 @@ test('a server error keeps what was typed, and Retry sends it', async () => {
   assert.equal(await radiusField(page).inputValue(), '22');
   await press(page, 'Retry');
   await eventually(async () => (await radiusOf(wholesaler)) === 22);
+});
+
+test('a button that is waiting for the server keeps its name, and stays accessible', async () => {
+  const page = await app.visitAs(wholesaler, 'settings');
+  await radiusField(page).fill('23');
+  await page.route('**/businesses/*', () => {});
+  await press(page, /^Save/);
+  await button(page, /^Save/).locator('[role=progressbar]').waitFor();
+  await checkAccessibility(page);
+
+  const orders = await app.visitAs(wholesaler);
+  await button(orders, 'Refresh').waitFor();
+  await orders.route('**/orders?*', () => {});
+  await press(orders, 'Refresh');
+  await button(orders, 'Refresh').locator('[role=progressbar]').waitFor();
+  await checkAccessibility(orders);
 });
 
 test('a write cannot be made offline, and nothing is sent on reconnecting', async () => {

@@ -1,5 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  Button as PaperButton,
+  IconButton as PaperIconButton,
+} from 'react-native-paper';
 import { useIsOnline } from '../api/connection';
 import { colors, corners, fonts, space, TOUCH } from '../theme';
 
@@ -11,6 +15,13 @@ const LOOKS = {
   destroy: { mode: 'contained', buttonColor: colors.rose },
 };
 
+// Paper's own spinner is a nameless progress bar to a screen reader.
+const spinner = ({ size, color }) => (
+  <View aria-hidden>
+    <ActivityIndicator {...{ size, color }} />
+  </View>
+);
+
 function useIsDisabled({ disabled, writes }) {
   const isOnline = useIsOnline();
   return Boolean(disabled || (writes && !isOnline));
@@ -20,6 +31,7 @@ function useIsDisabled({ disabled, writes }) {
 export function Button({
   look = 'primary',
   label,
+  icon,
   onPress,
   writes,
   busy,
@@ -33,7 +45,7 @@ export function Button({
     <PaperButton
       {...LOOKS[look]}
       compact
-      loading={busy}
+      icon={busy ? spinner : icon}
       disabled={isDisabled}
       onPress={() => busy || onPress()}
       style={[styles.button, grow && styles.grow, style]}
@@ -49,8 +61,10 @@ export function Button({
 /** `label` is what a screen reader says. */
 export function IconButton({
   label,
+  icon,
   onPress,
   writes,
+  busy,
   disabled,
   color = colors.ink,
   style,
@@ -60,6 +74,7 @@ export function IconButton({
   return (
     <PaperIconButton
       accessibilityLabel={label}
+      icon={busy ? spinner : icon}
       iconColor={color}
       size={22}
       disabled={isDisabled}

@@ -98,7 +98,7 @@ export function Screen({ list, refresh = list, wide, actions, footer, children, 
       icon="refresh"
       label={t('common.refresh')}
       writes
-      loading={pull.refreshing}
+      busy={pull.refreshing}
       onPress={pull.onRefresh}
     />
   );
