@@ -6,7 +6,12 @@ import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { readAccess } from '../src/lib/data-folder.js';
 import { refused } from './support/client.js';
-import { assertOneSentence, mongodPid, openWorkbench } from './support/processes.js';
+import {
+  assertOneSentence,
+  freezeDatabase,
+  mongodPid,
+  openWorkbench,
+} from './support/processes.js';
 import { eventually } from './support/server.js';
 import { allPages, assertBooksBalance, openShop, tradeThrough } from './support/trading.js';
 
@@ -51,8 +56,7 @@ test('a power cut amid orders loses nothing', () =>
 
 test('while the database is frozen requests get 503, and afterwards nothing stays locked', async () => {
   await tradeThrough(shop, async () => {
-    const pid = mongodPid(DATA_DIR);
-    process.kill(pid, 'SIGSTOP');
+    await freezeDatabase(server);
     try {
       const [health] = await Promise.all([
         market.stranger.call('GET', '/health'),
@@ -65,7 +69,7 @@ test('while the database is frozen requests get 503, and afterwards nothing stay
       ]);
       assert.deepEqual([health.status, health.headers.get('retry-after')], [503, '5']);
     } finally {
-      process.kill(pid, 'SIGCONT');
+      process.kill(mongodPid(DATA_DIR), 'SIGCONT');
     }
   });
   const admin = (await server.database()).admin();

@@ -20,7 +20,8 @@ export const isOutage = error =>
   error instanceof mongo.MongoWriteConcernError ||
   FAILOVER_CODES.includes(error?.code) ||
   error?.code === 'unavailable' ||
-  (error?.cause !== undefined && isOutage(error.cause));
+  // A bulk write keeps the error that stopped it in `errorResponse`.
+  [error?.cause, error?.errorResponse].some(inner => inner && isOutage(inner));
 
 export const isDuplicateKey = error =>
   error.code === 11000 || [...(error.writeErrors?.values() ?? [])].some(isDuplicateKey);

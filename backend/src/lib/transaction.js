@@ -39,7 +39,7 @@ async function writeAll(writes, session) {
     await mongoose.connection.getClient().bulkWrite(writes, { session });
   } catch (error) {
     // The wrapper hides the label by which the driver knows to rerun a write conflict.
-    throw error.cause ?? error;
+    throw (error instanceof mongoose.mongo.MongoClientBulkWriteError && error.cause) || error;
   }
 }
 

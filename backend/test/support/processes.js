@@ -3,12 +3,22 @@ import { execFile } from 'node:child_process';
 import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { after } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { dataPaths } from '../../src/lib/data-folder.js';
-import { CLI, scratchFolder, startTestServer } from './server.js';
+import { CLI, eventually, scratchFolder, startTestServer } from './server.js';
 
 const { PATH, HOME, XDG_CACHE_HOME, MONGOD_PATH } = process.env;
 
 export const mongodPid = dataDir => Number(readFileSync(dataPaths(dataDir).mongodLock, 'utf8'));
+
+/** Resolves once the server's database has stopped answering, which is a little after the signal. */
+export async function freezeDatabase(server) {
+  const database = await server.database();
+  const ping = () => database.command({ ping: 1 });
+  await eventually(ping);
+  process.kill(mongodPid(server.dataDir), 'SIGSTOP');
+  await eventually(() => Promise.race([ping().then(() => false), sleep(500, true)]));
+}
 
 /** Asserts that a command failed with one line that matches, and no stack trace. */
 export function assertOneSentence({ code, stderr }, pattern) {
