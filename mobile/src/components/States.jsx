@@ -10,7 +10,7 @@ import { Notice } from './Notice';
 import { Text } from './Text';
 
 /** `action` is the props of the button that takes the next step. */
-export function EmptyState({ icon = 'tray', title, text, action }) {
+export function EmptyState({ icon = 'inbox-outline', title, text, action }) {
   return (
     <Stack gap="sm" style={styles.empty}>
       <View style={styles.disc}>

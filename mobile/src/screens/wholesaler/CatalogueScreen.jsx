@@ -65,7 +65,11 @@ function Products({ filters, selection }) {
       rowProps={useMemo(() => ({ selection }), [selection])}
       columns={useIsWide() ? 2 : 1}
       filtered={Object.values(filters).some(Boolean)}
-      empty={{ title: t('stock.catalogue.empty'), text: t('stock.catalogue.emptyText') }}
+      empty={{
+        icon: 'package-variant',
+        title: t('stock.catalogue.empty'),
+        text: t('stock.catalogue.emptyText'),
+      }}
     />
   );
 }
