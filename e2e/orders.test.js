@@ -248,3 +248,25 @@ test('an admin sees problems first, finds any order, and cancels it with a reaso
   await see(page, 'Cancelled by an admin');
   await eventually(async () => (await stocks())[0] === 9);
 });
+
+test('an admin opens stuck orders by address and closes them, and no stock comes back', async () => {
+  const { place, stocks } = await trade([{ stock: 10 }]);
+  const arrived = await place(1, 'accept', 'dispatch');
+  const lost = await place(2, 'accept', 'dispatch');
+  const page = await app.visitAs(market.admin, `orders/${arrived.id}`, { viewport: DESK });
+  await page.getByRole('tab', { name: /^Orders/, selected: true }).waitFor();
+  await confirm(page, 'Mark delivered');
+  await see(page, 'by an admin');
+
+  await page.goto(`${server.url}/app/orders/${lost.id}`);
+  await press(page, 'Cancel order');
+  await see(page, 'The goods have left, so no stock goes back.');
+  await field(page, 'Reason').fill('Lost by the courier');
+  await press(dialog(page), 'Cancel order');
+  await see(page, 'Cancelled by an admin');
+  const statusOf = async ({ id }) => (await market.admin.get(`/orders/${id}`)).status;
+  assert.deepEqual(
+    [await statusOf(arrived), await statusOf(lost), await stocks()],
+    ['delivered', 'cancelled', [7]],
+  );
+});

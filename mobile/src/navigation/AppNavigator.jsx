@@ -15,7 +15,7 @@ import { MissingData } from '../components/States';
 import { IS_BROWSER } from '../device/page';
 import { useIsWide } from '../hooks/useIsWide';
 import { colors, space } from '../theme';
-import { audienceOf, routesFor } from './routes';
+import { audienceOf, routesFor, tabAbove } from './routes';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -47,7 +47,9 @@ function RoleTabs({ tabs }) {
 /** The sidebar is outside the stack, so that it stays beside pushed screens. */
 function Frame({ tabs, state, navigation, children }) {
   const hasSidebar = useIsWide() && tabs.length > 0;
-  const currentName = getFocusedRouteNameFromRoute(state.routes[0]) ?? tabs[0]?.name;
+  // A screen that was opened by its address came from no tab.
+  const currentName =
+    getFocusedRouteNameFromRoute(state.routes[0]) ?? tabAbove(state.routes[1]?.name, tabs)?.name;
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.frame}>
       {hasSidebar && <TabBar inSidebar {...{ tabs, navigation, currentName }} />}

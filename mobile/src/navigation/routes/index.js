@@ -26,6 +26,12 @@ export function audienceOf({ user, regStatus }) {
   return regStatus ? 'applicant' : 'newcomer';
 }
 
+/** The tab that a screen's address falls under, such as Orders for `orders/:id`, else the first. */
+export function tabAbove(screenName, tabs) {
+  const section = ROUTES.find(route => route.name === screenName)?.path.split('/')[0];
+  return tabs.find(tab => tab.path === section) ?? tabs[0];
+}
+
 export function routesFor(audience) {
   const routes = ROUTES.filter(route => route.for.includes(audience));
   const tabNames = TABS[audience] ?? [];
